@@ -1,0 +1,5 @@
+import type { Display } from "@/services/reader/display";
+
+export function createPreviewDisplay(): Display {
+  return {};
+}

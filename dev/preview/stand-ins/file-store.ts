@@ -1,0 +1,5 @@
+import type { FileStore } from "@/services/storage/file-store";
+
+export function createPreviewFileStore(parameters: URLSearchParams): FileStore {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Microphone } from "@/services/audio/microphone";
+
+export function createPreviewMicrophone(parameters: URLSearchParams): Microphone {
+  return {};
+}

@@ -1,0 +1,14 @@
+export const SOUND_IDS = ["click", "wood", "clave", "rim", "cowbell", "beep"] as const;
+export type SoundId = (typeof SOUND_IDS)[number];
+
+/** Dry and unpitched, so that it clashes with no key. */
+export const DEFAULT_SOUND_ID: SoundId = "click";
+
+export const SOUND_NAMES: Record<SoundId, string> = {
+  click: "Click",
+  wood: "Wood",
+  clave: "Clave",
+  rim: "Rim",
+  cowbell: "Cowbell",
+  beep: "Beep",
+};

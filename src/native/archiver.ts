@@ -1,0 +1,5 @@
+import type { Archiver } from "@/services/storage/archiver";
+
+export function createNativeArchiver(): Archiver {
+  return {};
+}

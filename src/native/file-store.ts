@@ -1,0 +1,5 @@
+import type { FileStore } from "@/services/storage/file-store";
+
+export function createNativeFileStore(): FileStore {
+  return {};
+}

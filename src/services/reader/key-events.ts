@@ -1,0 +1,1 @@
+export type KeyEvents = object;

@@ -1,0 +1,7 @@
+import type { Display } from "@/services/reader/display";
+
+export type FakeDisplay = Display;
+
+export function createFakeDisplay(): FakeDisplay {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { KeyEvents } from "@/services/reader/key-events";
+
+export type FakeKeyEvents = KeyEvents;
+
+export function createFakeKeyEvents(): FakeKeyEvents {
+  return {};
+}

@@ -1,0 +1,6 @@
+require("react-native-gesture-handler/jestSetup");
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+// expo-router's testing library installs this Reanimated mock, which breaks the bottom sheet.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+require("react-native-reanimated").setUpTests();
