@@ -1,0 +1,9 @@
+import type { ReactNode } from "react";
+
+interface BeatOrbsProps {
+  height: number;
+}
+
+export function BeatOrbs(_props: BeatOrbsProps): ReactNode {
+  return null;
+}
