@@ -1,9 +1,6 @@
 import type { ReactNode } from "react";
 
-interface FollowerBannerProps {
-  children?: ReactNode;
-}
 
-export function FollowerBanner(_props: FollowerBannerProps): ReactNode {
+export function FollowerBanner(): ReactNode {
   return null;
 }

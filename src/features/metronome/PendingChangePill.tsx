@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+
 export function PendingChangePill(): ReactNode {
   return null;
 }

@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+
+export function PlaybackStatus(): ReactNode {
+  return null;
+}
