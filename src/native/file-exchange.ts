@@ -1,5 +1,52 @@
-import type { FileExchange } from "@/services/storage/file-exchange";
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Linking, Platform } from "react-native";
+
+import { isIncomingFileUrl } from "@/core/library/incoming-url";
+import type { ExchangedFileType, FileExchange } from "@/services/storage/file-exchange";
+
+const FILE_TYPES: Record<ExchangedFileType, { mimeType: string; UTI: string }> = {
+  pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
+  zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
+};
+/** Mail and chat apps often save a file with this type. */
+const UNKNOWN_MIME_TYPE = "application/octet-stream";
+
+/** iOS puts its copies in `Documents/Inbox` ("Open in") and `tmp/<bundle id>-Inbox` (the picker). */
+function isSystemCopy(uri: string): boolean {
+  return Platform.OS === "ios" && /\/(Documents\/|tmp\/[^/]+-)Inbox\/[^/]+$/.test(uri);
+}
 
 export function createNativeFileExchange(): FileExchange {
-  return {};
+  let hasReportedInitialUrl = false;
+
+  return {
+    async pickFiles({ type, allowsMultiple }) {
+      const { assets } = await getDocumentAsync({
+        type: [FILE_TYPES[type].mimeType, UNKNOWN_MIME_TYPE],
+        multiple: allowsMultiple,
+        // With a cache copy, one unreadable file rejects the whole selection.
+        copyToCacheDirectory: false,
+      });
+      return (assets ?? []).map(({ uri, name, size }) => ({ uri, name, byteCount: size ?? null }));
+    },
+    subscribeToIncomingFiles(listener) {
+      function handleUrl(url: string | null): void {
+        if (url !== null && isIncomingFileUrl(url)) listener({ uri: url, name: new File(url).name, byteCount: null });
+      }
+      if (!hasReportedInitialUrl) void Linking.getInitialURL().then(handleUrl);
+      hasReportedInitialUrl = true;
+      const subscription = Linking.addEventListener("url", ({ url }) => handleUrl(url));
+      return () => subscription.remove();
+    },
+    async releaseFile({ uri }) {
+      try {
+        if (isSystemCopy(uri)) new File(uri).delete();
+      } catch {
+        // The import has its own copy, so a leftover costs only space.
+      }
+    },
+    shareFile: (path, type) => shareAsync(new File(Paths.document, path).uri, FILE_TYPES[type]),
+  };
 }

@@ -1,0 +1,38 @@
+/** Paths are relative to the document directory, whose location changes when iOS updates the app. */
+export const SCORE_DIRECTORY = "scores";
+export const THUMBNAIL_DIRECTORY = "thumbnails";
+export const ANNOTATION_DIRECTORY = "annotations";
+/** Holds one empty marker file, named by score id, for each deletion in progress. */
+export const DELETION_DIRECTORY = "deletions";
+/** Emptied by the first library load of each launch. Await that load before writing here. */
+export const TEMPORARY_DIRECTORY = "temporary";
+
+export function getScorePath(scoreId: string): string {
+  return `${SCORE_DIRECTORY}/${scoreId}.pdf`;
+}
+
+export function getThumbnailPath(scoreId: string): string {
+  return `${THUMBNAIL_DIRECTORY}/${scoreId}.jpg`;
+}
+
+export function getAnnotationPath(scoreId: string): string {
+  return `${ANNOTATION_DIRECTORY}/${scoreId}.json`;
+}
+
+export function getDeletionMarkerPath(scoreId: string): string {
+  return `${DELETION_DIRECTORY}/${scoreId}`;
+}
+
+export function getTemporaryPath(name: string): string {
+  return `${TEMPORARY_DIRECTORY}/${name}`;
+}
+
+/** Every file that can belong to a score. Only the PDF is required. */
+export function getScoreFilePaths(scoreId: string): string[] {
+  return [getScorePath(scoreId), getThumbnailPath(scoreId), getAnnotationPath(scoreId)];
+}
+
+/** Returns the score id in the name of a file of `SCORE_DIRECTORY`, or `null` for any other name. */
+export function parseScoreFileName(fileName: string): string | null {
+  return /^([\w-]+)\.pdf$/.exec(fileName)?.[1] ?? null;
+}

@@ -1,0 +1,34 @@
+import { z } from "zod";
+
+export const MAX_SCORE_TEXT_LENGTH = 120;
+
+/** An id is part of a file name, so it holds no separator or dot. */
+export const libraryIdSchema = z.string().regex(/^[\w-]{1,64}$/);
+
+const textSchema = z.string().min(1).max(MAX_SCORE_TEXT_LENGTH);
+
+export const scoreSchema = z.object({
+  id: libraryIdSchema,
+  title: textSchema,
+  composer: textSchema.nullable(),
+  genre: textSchema.nullable(),
+  instrument: textSchema.nullable(),
+  /** `getScorePath(id)`. Pass it to `FileStore.getUri` for an absolute URI. */
+  fileUri: z.string(),
+  pageCount: z.int().positive(),
+  /** 1-based. */
+  lastPage: z.int().positive(),
+  favourite: z.boolean(),
+  presetId: z.string().nullable(),
+  importedAt: z.iso.datetime(),
+  lastOpenedAt: z.iso.datetime().nullable(),
+  /** Width divided by height of the page box. Markings are relative to the box, so it is never recomputed. */
+  pageAspectRatio: z.number().positive(),
+  /** The PDF's SHA-256 in hexadecimal. Two scores with the same value are duplicates. */
+  contentHash: z.string(),
+});
+
+export type Score = z.infer<typeof scoreSchema>;
+
+/** The fields that the user edits. */
+export type ScoreDetails = Pick<Score, "title" | "composer" | "genre" | "instrument" | "favourite" | "presetId">;
