@@ -1,0 +1,1 @@
+export { AudioDelayScreen as default } from "@/features/sync/AudioDelayScreen";
