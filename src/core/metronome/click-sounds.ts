@@ -12,3 +12,7 @@ export const SOUND_NAMES: Record<SoundId, string> = {
   cowbell: "Cowbell",
   beep: "Beep",
 };
+
+/** The bundled WAV files. The count-in has its own, so that it differs from every sound. */
+export const SAMPLE_IDS = [...SOUND_IDS, "count-in"] as const;
+export type SampleId = (typeof SAMPLE_IDS)[number];
