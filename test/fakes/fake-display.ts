@@ -1,7 +1,22 @@
-import type { Display } from "@/services/reader/display";
+import type { Display, Orientation } from "@/services/reader/display";
 
-export type FakeDisplay = Display;
+export interface FakeDisplay extends Display {
+  areSystemBarsHidden: boolean;
+  lockedOrientation: Orientation | null;
+}
 
 export function createFakeDisplay(): FakeDisplay {
-  return {};
+  const display: FakeDisplay = {
+    areSystemBarsHidden: false,
+    lockedOrientation: null,
+    hideSystemBars() {
+      display.areSystemBarsHidden = true;
+      return () => void (display.areSystemBarsHidden = false);
+    },
+    lockOrientation(orientation) {
+      display.lockedOrientation = orientation;
+      return () => void (display.lockedOrientation = null);
+    },
+  };
+  return display;
 }

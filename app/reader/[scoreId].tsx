@@ -1,0 +1,3 @@
+export default function ReaderRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReaderHost(): null {
+  return null;
+}

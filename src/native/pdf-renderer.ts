@@ -1,5 +1,0 @@
-import type { PdfRenderer } from "@/services/reader/pdf-renderer";
-
-export function createNativePdfRenderer(): PdfRenderer {
-  return {};
-}
