@@ -18,3 +18,22 @@ export type PerformanceSet = z.infer<typeof performanceSetSchema>;
 export function getSetScores(performanceSet: PerformanceSet, scores: ReadonlyMap<string, Score>): Score[] {
   return performanceSet.scoreIds.flatMap((scoreId) => scores.get(scoreId) ?? []);
 }
+
+/** Appends the ids that are not in the set yet. */
+export function addSetEntries(performanceSet: PerformanceSet, scoreIds: readonly string[]): PerformanceSet {
+  return { ...performanceSet, scoreIds: [...new Set([...performanceSet.scoreIds, ...scoreIds])] };
+}
+
+export function removeSetEntries(performanceSet: PerformanceSet, scoreIds: readonly string[]): PerformanceSet {
+  const removedIds = new Set(scoreIds);
+  return { ...performanceSet, scoreIds: performanceSet.scoreIds.filter((scoreId) => !removedIds.has(scoreId)) };
+}
+
+/** Moves `scoreId` to the index that `targetScoreId` has. */
+export function moveSetEntry(performanceSet: PerformanceSet, scoreId: string, targetScoreId: string): PerformanceSet {
+  const targetIndex = performanceSet.scoreIds.indexOf(targetScoreId);
+  if (targetIndex === -1 || !performanceSet.scoreIds.includes(scoreId)) return performanceSet;
+  const { scoreIds } = removeSetEntries(performanceSet, [scoreId]);
+  scoreIds.splice(targetIndex, 0, scoreId);
+  return { ...performanceSet, scoreIds };
+}

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { getScorePath } from "./file-layout";
+
 export const MAX_SCORE_TEXT_LENGTH = 120;
 
 /** An id is part of a file name, so it holds no separator or dot. */
@@ -14,7 +16,7 @@ export const scoreSchema = z.object({
   genre: textSchema.nullable(),
   instrument: textSchema.nullable(),
   /** `getScorePath(id)`. Pass it to `FileStore.getUri` for an absolute URI. */
-  fileUri: z.string(),
+  fileUri: z.string().regex(/^scores\/[\w-]+\.pdf$/),
   pageCount: z.int().positive(),
   /** 1-based. */
   lastPage: z.int().positive(),
@@ -32,3 +34,20 @@ export type Score = z.infer<typeof scoreSchema>;
 
 /** The fields that the user edits. */
 export type ScoreDetails = Pick<Score, "title" | "composer" | "genre" | "instrument" | "favourite" | "presetId">;
+
+/** The fields that come from the PDF. */
+export type ScoreFileProperties = Pick<Score, "pageCount" | "pageAspectRatio" | "contentHash">;
+
+export function createScore(fields: Pick<Score, "id" | "title" | "importedAt"> & ScoreFileProperties): Score {
+  return {
+    composer: null,
+    genre: null,
+    instrument: null,
+    fileUri: getScorePath(fields.id),
+    lastPage: 1,
+    favourite: false,
+    presetId: null,
+    lastOpenedAt: null,
+    ...fields,
+  };
+}
