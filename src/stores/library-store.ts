@@ -1,35 +1,114 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { PerformanceSet } from "@/core/library/performance-set";
-import type { Score } from "@/core/library/score";
+import type { SortOrder } from "@/core/library/score-sort";
+import { createTaskQueue } from "@/core/shared/task-queue";
+import { createLibraryStorage, type LibraryContents } from "@/services/library/library-storage";
+import type { Services } from "@/services/services";
+import { SORT_ORDER_COLLECTION } from "@/services/storage/sort-order-collection";
 
-export interface LibraryState {
+import type { LibraryContext } from "./library/library-context";
+import { createReadingPositionActions, type ReadingPositionActions } from "./library/reading-position-actions";
+import { clearLinkedPreset, createScoreActions, type ScoreActions } from "./library/score-actions";
+import { createScoreFileActions, type ScoreFileActions } from "./library/score-file-actions";
+import { createSetActions, type SetActions } from "./library/set-actions";
+import type { NoticeStore } from "./notice-store";
+import type { PresetStore } from "./preset-store";
+import { createStoredValue } from "./stored-value";
+
+export interface LibraryState
+  extends LibraryContents, ScoreActions, ScoreFileActions, SetActions, ReadingPositionActions {
   status: "idle" | "loading" | "ready" | "failed";
-  scores: ReadonlyMap<string, Score>;
-  sets: ReadonlyMap<string, PerformanceSet>;
-  /** Scores whose record exists and whose PDF does not. */
-  missingFileScoreIds: ReadonlySet<string>;
-  /** Loads once; later calls share the result, or retry a failed load. Never rejects: read `status`. */
+  sortOrder: SortOrder;
+  /** Loads once; a later call only retries a failed load. Never rejects: read `status`. */
   loadLibrary(): Promise<void>;
   /** Reads the storage again, after a restore has written to it. */
   reloadLibrary(): Promise<void>;
-  /** Sets `lastPage` and `lastOpenedAt` in one write after page turns pause, or when the app leaves the foreground. */
-  saveReadingPosition(scoreId: string, page: number): void;
-  /** Writes a pending reading position now. */
-  flushReadingPosition(): Promise<void>;
+  setSortOrder(sortOrder: SortOrder): void;
 }
 
 export type LibraryStore = StoreApi<LibraryState>;
 
-export function createLibraryStore(dependencies: object): LibraryStore {
-  return createStore<LibraryState>(() => ({
-    status: "idle",
-    scores: new Map(),
-    sets: new Map(),
-    missingFileScoreIds: new Set(),
-    async loadLibrary() {},
-    async reloadLibrary() {},
-    saveReadingPosition() {},
-    async flushReadingPosition() {},
-  }));
+interface LibraryStoreDependencies {
+  services: Pick<Services, "keyValueStore" | "fileStore" | "clock" | "random" | "appLifecycle">;
+  notices: NoticeStore;
+  presets: PresetStore;
+}
+
+const EMPTY_CONTENTS: LibraryContents = {
+  scores: new Map(),
+  sets: new Map(),
+  missingFileScoreIds: new Set(),
+  recoverableScoreIds: [],
+  unreadableRecords: [],
+};
+
+/** Loads and changes run one at a time, and the state changes only after the storage has. */
+export function createLibraryStore({ services, notices, presets }: LibraryStoreDependencies): LibraryStore {
+  const storage = createLibraryStorage(services);
+  const enqueueTask = createTaskQueue();
+  const storedSortOrder = createStoredValue({
+    services,
+    notices,
+    collection: SORT_ORDER_COLLECTION,
+    displayName: "sorting preferences",
+  });
+
+  return createStore<LibraryState>((set, get) => {
+    async function readStorage(): Promise<void> {
+      try {
+        const contents = await storage.loadContents();
+        set({ ...contents, sortOrder: (await storedSortOrder.loadValue()) ?? get().sortOrder, status: "ready" });
+      } catch {
+        set({ status: "failed" });
+      }
+    }
+
+    async function ensureLoaded(): Promise<void> {
+      if (get().status === "ready") return;
+      set({ status: "loading" });
+      await readStorage();
+    }
+
+    function runChange(change: () => Promise<void>): Promise<void> {
+      return enqueueTask(async () => {
+        await ensureLoaded();
+        if (get().status !== "ready") throw new Error("Library change before a successful load");
+        await change();
+      });
+    }
+
+    const context: LibraryContext = {
+      services,
+      storage,
+      getContents: get,
+      setContents: set,
+      runChange,
+      async tryChange(failureMessage, change) {
+        try {
+          await runChange(change);
+          return true;
+        } catch {
+          notices.getState().showError(`${failureMessage} Check that your device has free space, then try again.`);
+          return false;
+        }
+      },
+    };
+    presets.getState().subscribeToDeletions((presetId) => void clearLinkedPreset(context, presetId));
+
+    return {
+      ...EMPTY_CONTENTS,
+      ...createScoreActions(context),
+      ...createScoreFileActions(context),
+      ...createSetActions(context),
+      ...createReadingPositionActions(context),
+      status: "idle",
+      sortOrder: "title",
+      loadLibrary: () => enqueueTask(ensureLoaded),
+      reloadLibrary: () => enqueueTask(readStorage),
+      setSortOrder(sortOrder) {
+        set({ sortOrder });
+        storedSortOrder.saveValue(sortOrder);
+      },
+    };
+  });
 }

@@ -28,7 +28,10 @@ export function collapseWhitespace(text: string): string {
 
 /** Cuts `text` to at most `maxLength` UTF-16 units without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
-  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, "").trim();
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, "")
+    .trim();
 }
 
 /** Removes case and accents, so that "Dvořák" equals "dvorak". */

@@ -1,0 +1,74 @@
+import type { PdfDocument } from "@/core/reader/pdf-document";
+
+import type { PageViewHandle } from "../reader/pdf-renderer";
+import type { Services } from "../services";
+
+/** Long enough for a scan of several hundred megabytes on an old phone. */
+export const LOAD_TIMEOUT_MS = 30_000;
+/** No event reports that the page is drawn. */
+export const CAPTURE_DELAY_MS = 1000;
+const CAPTURE_TIMEOUT_MS = 5000;
+
+/** Asks the screen to mount a page view, which is the only way in which the platform opens a PDF. */
+export interface InspectionRequest {
+  key: string;
+  fileUri: string;
+  reportLoad(document: PdfDocument, view: PageViewHandle): void;
+  reportError(): void;
+}
+
+export interface Inspection {
+  document: PdfDocument;
+  /** `null` if the capture failed, which never decides whether the PDF is valid. */
+  thumbnailUri: string | null;
+}
+
+export interface PdfInspector {
+  /** Resolves to `null` if the PDF does not open in time or the inspection is cancelled. One call at a time. */
+  inspectPdf(path: string): Promise<Inspection | null>;
+  cancelInspection(): void;
+}
+
+export function createPdfInspector(
+  { clock, fileStore, random }: Pick<Services, "clock" | "fileStore" | "random">,
+  onRequestChange: (request: InspectionRequest | null) => void,
+): PdfInspector {
+  let cancelLoad: (() => void) | undefined;
+
+  function loadDocument(path: string): Promise<{ document: PdfDocument; view: PageViewHandle } | null> {
+    return new Promise((resolve) => {
+      const cancelTimeout = clock.startTimeout(() => resolve(null), LOAD_TIMEOUT_MS);
+      function reportError(): void {
+        cancelTimeout();
+        resolve(null);
+      }
+      function reportLoad(document: PdfDocument, view: PageViewHandle): void {
+        cancelTimeout();
+        resolve(document.pageCount > 0 ? { document, view } : null);
+      }
+      cancelLoad = reportError;
+      onRequestChange({ key: random.createId(), fileUri: fileStore.getUri(path), reportLoad, reportError });
+    });
+  }
+
+  async function captureThumbnail(view: PageViewHandle): Promise<string | null> {
+    await new Promise<void>((resolve) => clock.startTimeout(resolve, CAPTURE_DELAY_MS));
+    return new Promise((resolve) => {
+      const cancelTimeout = clock.startTimeout(() => resolve(null), CAPTURE_TIMEOUT_MS);
+      view
+        .captureImage()
+        .then(resolve, () => resolve(null))
+        .finally(cancelTimeout);
+    });
+  }
+
+  return {
+    async inspectPdf(path) {
+      const loaded = await loadDocument(path);
+      const inspection = loaded && { document: loaded.document, thumbnailUri: await captureThumbnail(loaded.view) };
+      onRequestChange(null);
+      return inspection;
+    },
+    cancelInspection: () => cancelLoad?.(),
+  };
+}
