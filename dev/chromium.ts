@@ -1,0 +1,20 @@
+import type { LaunchOptions } from "@playwright/test";
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? "").split(delimiter);
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
+  if (executablePath === undefined) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
+  return executablePath;
+}
+
+export function getChromiumOptions(extraArguments: string[] = []): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: ["--autoplay-policy=no-user-gesture-required", "--disable-quic", ...extraArguments],
+  };
+}

@@ -1,0 +1,21 @@
+import "@expo/metro-runtime";
+
+import { registerRootComponent } from "expo";
+import { type ReactElement, useEffect, useState } from "react";
+
+import { Root } from "@/Root";
+
+import { prepareStorage } from "./prepare-storage";
+import { createPreviewServices } from "./preview-services";
+import { completeReactNativeWeb } from "./react-native-web-gaps";
+
+const parameters = new URLSearchParams(window.location.search);
+completeReactNativeWeb();
+const services = createPreviewServices(parameters);
+const storagePreparation = prepareStorage(services, parameters);
+
+registerRootComponent(function Preview(): ReactElement | null {
+  const [isStorageReady, setStorageReady] = useState(false);
+  useEffect(() => void storagePreparation.then(() => setStorageReady(true)), []);
+  return isStorageReady ? <Root services={services} /> : null;
+});

@@ -1,0 +1,19 @@
+import { BackHandler, TextInput } from "react-native";
+
+/** Supplies what the app takes from a phone and react-native-web lacks. */
+export function completeReactNativeWeb(): void {
+  // The bottom sheet's text input calls this on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  addEscapeKeyAsBackButton();
+}
+
+function addEscapeKeyAsBackButton(): void {
+  const handlers: (() => boolean)[] = [];
+  Object.assign(BackHandler, {
+    addEventListener(_eventName: string, handler: () => boolean) {
+      handlers.unshift(handler);
+      return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+    },
+  });
+  window.addEventListener("keydown", ({ key }) => key === "Escape" && handlers.some((handler) => handler()), true);
+}

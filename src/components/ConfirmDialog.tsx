@@ -1,0 +1,91 @@
+import { Portal } from "@gorhom/portal";
+import { type ReactElement, useEffect } from "react";
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
+
+import { RADII, SPACING } from "@/theme/metrics";
+import { createThemedStyles } from "@/theme/theme-context";
+
+import { Button } from "./Button";
+import { useOverlayRegistration } from "./OverlayProvider";
+import { Text } from "./Text";
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+/** Confirms an action that cannot be undone. Every other choice belongs in a `Sheet`. */
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement | null {
+  const styles = useStyles();
+  useOverlayRegistration(isOpen, onCancel);
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  if (!isOpen) return null;
+  return (
+    <Portal>
+      <View aria-modal style={styles.overlay} onAccessibilityEscape={onCancel}>
+        <Pressable aria-hidden focusable={false} style={StyleSheet.absoluteFill} onPress={onCancel} />
+        <ScrollView
+          role="alertdialog"
+          aria-label={title}
+          style={styles.dialog}
+          contentContainerStyle={styles.content}
+          alwaysBounceVertical={false}
+        >
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          <Text color="foregroundMedium">{message}</Text>
+          <View style={styles.actions}>
+            <Button label={cancelLabel} style={styles.action} onPress={onCancel} />
+            <Button
+              label={confirmLabel}
+              variant="destructive"
+              style={[styles.action, styles.confirmAction]}
+              onPress={onConfirm}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: SPACING.lg,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    flexGrow: 0,
+    width: "100%",
+    maxWidth: 380,
+    borderRadius: RADII.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.backgroundOverlay,
+  },
+  content: { gap: SPACING.xs, padding: SPACING.lg },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: SPACING.md },
+  action: { flexGrow: 1 },
+  confirmAction: { backgroundColor: colors.errorBackground },
+}));

@@ -1,0 +1,28 @@
+import { Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+
+import { OverlayProvider } from "@/components/OverlayProvider";
+import { ReaderHost } from "@/features/reader/ReaderHost";
+import { useActiveColorScheme, useColors } from "@/theme/theme-context";
+
+import { NoticeBanner } from "./NoticeBanner";
+
+export function RootLayout(): ReactElement {
+  const colors = useColors();
+  const colorScheme = useActiveColorScheme();
+  return (
+    <>
+      <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
+      <OverlayProvider>
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+          <Stack.Screen name="(tabs)" />
+          {/* ReaderHost draws this route, above the navigator. */}
+          <Stack.Screen name="reader/[scoreId]" options={{ animation: "none", gestureEnabled: false }} />
+        </Stack>
+        <ReaderHost />
+      </OverlayProvider>
+      <NoticeBanner />
+    </>
+  );
+}
