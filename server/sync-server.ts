@@ -13,6 +13,7 @@ import { SyncHub } from "./sessions/sync-hub";
 import { attachWebSocketTransport } from "./websocket-transport";
 
 const TOKEN_BYTES = 24;
+const ADDRESS_LIMIT_WINDOW_SECONDS = 600;
 /** Closes a TCP connection that sends no request. ws lifts this timeout after the upgrade. */
 const HTTP_IDLE_TIMEOUT_MS = 10_000;
 /** How long clients have to receive `ended` and confirm the close. */
@@ -47,8 +48,8 @@ export async function startSyncServer(config: ServerConfig, logger: Logger): Pro
   const hub = new SyncHub({
     clock: SYSTEM_CLOCK,
     secrets: SECURE_SECRETS,
-    failedJoinLimit: createAddressLimit(config.MAX_FAILED_JOINS),
-    newSessionLimit: createAddressLimit(config.MAX_NEW_SESSIONS),
+    failedJoinLimit: createAddressLimit(config.MAX_FAILED_JOINS, ADDRESS_LIMIT_WINDOW_SECONDS),
+    newSessionLimit: createAddressLimit(config.MAX_NEW_SESSIONS, ADDRESS_LIMIT_WINDOW_SECONDS),
     logger,
   });
   const httpServer = createServer(handleHttpRequest).setTimeout(HTTP_IDLE_TIMEOUT_MS);

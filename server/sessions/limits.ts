@@ -8,8 +8,8 @@ export const MAX_FRAMES_PER_WINDOW = 1_000;
 /** How long a socket may stay open without hosting, joining or resuming. */
 export const JOIN_TIMEOUT_MS = 30_000;
 
-/** The app has one or two at a time. */
-export const MAX_PENDING_STATES = 256;
+/** The state in effect and the pending ones. The app has two or three at a time. */
+export const MAX_STORED_STATES = 256;
 
 /** Bytes queued for a receiver that has stopped reading. Holds the longest replay of pending states. */
 export const MAX_SEND_BUFFER_BYTES = 256 * 1_024;

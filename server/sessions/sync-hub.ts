@@ -12,7 +12,7 @@ import {
 
 import { type ClientSocket, Connection } from "./connection";
 import type { CancelTimer, SyncHubDependencies } from "./dependencies";
-import { FRAME_RATE_WINDOW_MS, JOIN_TIMEOUT_MS, MAX_FRAMES_PER_WINDOW, MAX_PENDING_STATES } from "./limits";
+import { FRAME_RATE_WINDOW_MS, JOIN_TIMEOUT_MS, MAX_FRAMES_PER_WINDOW, MAX_STORED_STATES } from "./limits";
 import { SyncSession } from "./sync-session";
 
 /** The resolution of every time limit. One sweep costs less than a timer per socket that each ping restarts. */
@@ -145,7 +145,7 @@ export class SyncHub {
 
   private relayState(connection: Connection, session: SyncSession, state: StateMessage): void {
     const isRelayed = session.publishState(state);
-    if (!isRelayed) connection.sendError("rate-limited", `More than ${MAX_PENDING_STATES} pending states`);
+    if (!isRelayed) connection.sendError("rate-limited", `More than ${MAX_STORED_STATES} current and pending states`);
   }
 
   private endSession(session: SyncSession, reason: EndReason): void {

@@ -6,10 +6,11 @@ import {
   type StateMessage,
   TOKEN_LIFETIME_MS,
 } from "@/core/sync/protocol";
+import { addState, getCurrentStates } from "@/core/sync/state-history";
 
 import { broadcastMessage, type Connection } from "./connection";
 import type { ServerClock } from "./dependencies";
-import { MAX_PENDING_STATES, MEMBER_COUNT_INTERVAL_MS } from "./limits";
+import { MAX_STORED_STATES, MEMBER_COUNT_INTERVAL_MS } from "./limits";
 import { createThrottle, type Throttle } from "./throttle";
 
 /** A leader and its members. Each token maps to its latest connection, which stays after a drop to time the resume. */
@@ -43,7 +44,7 @@ export class SyncSession {
     const olderConnection = token === this.leaderToken ? this.leader : this.members.get(token);
     if (token === this.leaderToken) this.leader = connection;
     else this.members.set(token, connection);
-    for (const state of this.getCurrentStates()) connection.sendMessage(state);
+    for (const state of getCurrentStates(this.states, this.clock.getMonotonicTimeMs())) connection.sendMessage(state);
     olderConnection?.close();
     this.publishMemberCount();
   }
@@ -66,9 +67,9 @@ export class SyncSession {
 
   /** Returns `false`, and relays nothing, if too many states are pending. */
   publishState(state: StateMessage): boolean {
-    const earlierStates = this.getCurrentStates().filter(({ startAt }) => startAt < state.startAt);
-    if (earlierStates.length > MAX_PENDING_STATES) return false;
-    this.states = [...earlierStates, state];
+    const states = addState(this.states, state, this.clock.getMonotonicTimeMs());
+    if (states.length > MAX_STORED_STATES) return false;
+    this.states = states;
     broadcastMessage(this.members.values(), state);
     return true;
   }
@@ -89,12 +90,5 @@ export class SyncSession {
 
   private getConnections(): Connection[] {
     return [this.leader, ...this.members.values()];
-  }
-
-  /** Returns the state in effect, then the pending ones. */
-  private getCurrentStates(): StateMessage[] {
-    const timeMs = this.clock.getMonotonicTimeMs();
-    const effectiveIndex = this.states.findLastIndex(({ startAt }) => startAt <= timeMs);
-    return this.states.slice(Math.max(effectiveIndex, 0));
   }
 }
