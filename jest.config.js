@@ -18,7 +18,8 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/**/*.test.tsx", "<rootDir>/src/native/**/*.test.ts"],
-    moduleNameMapper,
+    // Metro also takes the source of this library; the worklets of its compiled build capture all of react-native.
+    moduleNameMapper: { ...moduleNameMapper, "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
     setupFilesAfterEnv: [...commonOptions.setupFilesAfterEnv, "<rootDir>/test/setup/react-native.js"],
     // Lucide ships only .mjs files.
     transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },

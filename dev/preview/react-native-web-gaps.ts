@@ -5,6 +5,18 @@ export function completeReactNativeWeb(): void {
   // The bottom sheet's text input calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   addEscapeKeyAsBackButton();
+  preventClippedViewScrolling();
+}
+
+/** A browser scrolls even `overflow: hidden` to reveal a focused field, which displaces a sheet that is sliding in. */
+function preventClippedViewScrolling(): void {
+  window.addEventListener(
+    "scroll",
+    ({ target }) => {
+      if (target instanceof Element && getComputedStyle(target).overflowY === "hidden") target.scrollTop = 0;
+    },
+    true,
+  );
 }
 
 function addEscapeKeyAsBackButton(): void {

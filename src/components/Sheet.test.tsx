@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { BackHandler } from "react-native";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { z } from "zod";
 
 import { advanceTime, pressControl } from "@test/support/render-app";
@@ -30,11 +30,11 @@ function NamePrompt({ onSubmit }) {
 
 async function openSheet(onSubmit = jest.fn()) {
   render(
-    <SafeAreaProvider>
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
       <OverlayProvider>
         <NamePrompt onSubmit={onSubmit} />
       </OverlayProvider>
-    </SafeAreaProvider>,
+    </SafeAreaInsetsContext>,
   );
   await pressControl("Rename");
 }

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { memo, type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
+import { memo, type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -54,6 +54,7 @@ export function SheetPanel({
   const sheetRef = useRef<BottomSheet>(null);
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
+  const [hasSlidOut, setHasSlidOut] = useState(false);
   const snapIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: interpolate(snapIndex.get(), [-1, 0], [0, 1], "clamp") }));
 
@@ -64,6 +65,11 @@ export function SheetPanel({
   }
 
   useOverlayRegistration(isOpen, requestClose);
+  // The library reports the end of any closing animation. Only one that the user's drag started is a dismissal.
+  const reportDismissal = useEffectEvent(() => isOpen && onClose());
+  useEffect(() => {
+    if (hasSlidOut) reportDismissal();
+  }, [hasSlidOut]);
   useEffect(() => {
     if (isOpen) return;
     Keyboard.dismiss();
@@ -96,7 +102,7 @@ export function SheetPanel({
         containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_WIDTHS.text) / 2) }}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        onClose={isOpen ? onClose : undefined}
+        onClose={() => setHasSlidOut(true)}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
           <View>

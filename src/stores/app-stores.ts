@@ -35,14 +35,14 @@ export function createAppStores(services: Services): AppStores {
   const notices = createNoticeStore();
   const settings = createSettingsStore({ services, notices });
   const metronome = createMetronomeStore({ services, notices, settings, audioSession });
-  const presets = createPresetStore({ services, notices, settings, metronome });
+  const presets = createPresetStore({ services, notices, metronome });
   const tunings = createTuningStore({ services, notices });
   const tuner = createTunerStore({ services, notices, settings, audioSession, metronome, tunings });
   const library = createLibraryStore({ services, notices, presets });
   const imports = createImportStore({ services, notices, library });
   const reader = createReaderStore({ services, notices, settings, library, presets, metronome });
   const annotations = createAnnotationStore({ services, notices, library });
-  const sync = createSyncStore({ services, notices, settings, audioSession, metronome });
+  const sync = createSyncStore({ services, notices, audioSession, metronome });
   const backup = createBackupStore({ services, notices, settings, presets, tunings, tuner, library });
   return { notices, settings, metronome, presets, tunings, tuner, library, imports, reader, annotations, sync, backup };
 }

@@ -5,6 +5,9 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 require("react-native-reanimated").setUpTests();
 
+// The test renderer has no native views, so it gives no handles.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+
 // Loads expo-router's mocks of its native dependencies before any test imports the router.
 require("expo-router/testing-library");
 process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
