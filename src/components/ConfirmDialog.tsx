@@ -1,4 +1,3 @@
-import { Portal } from "@gorhom/portal";
 import { type ReactElement, useEffect } from "react";
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
 
@@ -6,6 +5,7 @@ import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
 
 import { Button } from "./Button";
+import { Overlay } from "./Overlay";
 import { useOverlayRegistration } from "./OverlayProvider";
 import { Text } from "./Text";
 
@@ -37,7 +37,7 @@ export function ConfirmDialog({
 
   if (!isOpen) return null;
   return (
-    <Portal>
+    <Overlay>
       <View aria-modal style={styles.overlay} onAccessibilityEscape={onCancel}>
         <Pressable aria-hidden focusable={false} style={StyleSheet.absoluteFill} onPress={onCancel} />
         <ScrollView
@@ -62,7 +62,7 @@ export function ConfirmDialog({
           </View>
         </ScrollView>
       </View>
-    </Portal>
+    </Overlay>
   );
 }
 

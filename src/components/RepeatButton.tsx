@@ -7,19 +7,24 @@ const REPEAT_INTERVAL_MS = 70;
 
 interface RepeatButtonProps extends Omit<IconButtonProps, "onPress"> {
   onStep(): void;
+  /** Reports the start and the end of a run of repeated steps. */
+  onHoldChange?(isHeld: boolean): void;
 }
 
 /** Steps once on a tap, and repeatedly while held. */
-export function RepeatButton({ onStep, disabled, ...props }: RepeatButtonProps): ReactElement {
+export function RepeatButton({ onStep, onHoldChange, disabled, ...props }: RepeatButtonProps): ReactElement {
   const [isHeld, setHeld] = useState(false);
   const repeatStep = useEffectEvent(onStep);
+  const reportHold = useEffectEvent((isRepeating: boolean) => onHoldChange?.(isRepeating));
 
   useEffect(() => {
     if (!isHeld || disabled) return;
+    reportHold(true);
     repeatStep();
     const timer = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
     return () => {
       clearInterval(timer);
+      reportHold(false);
       // A button that is disabled while held reports no release.
       setHeld(false);
     };

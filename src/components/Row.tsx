@@ -13,6 +13,8 @@ export interface RowProps extends Omit<TouchableProps, "children"> {
   title: string;
   description?: string;
   icon?: LucideIcon;
+  /** Artwork in the position of `icon`. */
+  leading?: ReactNode;
   /** The current value, shown after the title. */
   value?: string;
   /** Replaces the chevron of a pressable row; `null` removes it. A control belongs only in a row without `onPress`. */
@@ -24,6 +26,7 @@ export function Row({
   title,
   description,
   icon,
+  leading,
   value,
   trailing,
   isDestructive,
@@ -34,6 +37,7 @@ export function Row({
   const content = (
     <>
       {icon && <Icon icon={icon} color={isDestructive ? "error" : "foregroundMedium"} />}
+      {leading}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="bodyMedium" color={isDestructive ? "error" : "foregroundHigh"} style={styles.shrinkable}>

@@ -1,6 +1,6 @@
-import { Portal } from "@gorhom/portal";
 import { type ReactElement, useEffect, useState } from "react";
 
+import { Overlay } from "./Overlay";
 import { SHEET_ANIMATION_MS, SheetPanel, type SheetProps } from "./SheetPanel";
 
 /**
@@ -23,8 +23,8 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
   if (!presentation.isMounted) return null;
   return (
-    <Portal key={presentation.openCount}>
+    <Overlay key={presentation.openCount}>
       <SheetPanel {...props} />
-    </Portal>
+    </Overlay>
   );
 }
