@@ -14,7 +14,7 @@ const OUTPUT_DIRECTORY = join(PROJECT_DIRECTORY, "screenshots");
 const SCENE_DIRECTORY = join(__dirname, "scenes");
 const COLOR_SCHEMES = ["dark", "light"] as const;
 /** Longer than a sheet's animation and the layout passes after a resize. */
-const SETTLE_TIME_MS = 600;
+const SETTLE_TIME_MS = 700;
 
 const { values: options } = parseArgs({
   options: { filter: { type: "string", default: "" }, "skip-export": { type: "boolean", default: false } },

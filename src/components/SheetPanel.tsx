@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { memo, type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
-import { Keyboard, Pressable, StyleSheet, View } from "react-native";
+import { memo, type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -14,8 +14,8 @@ import { IconButton } from "./IconButton";
 import { useOverlayRegistration } from "./OverlayProvider";
 import { SheetContext } from "./sheet-context";
 import { Text } from "./Text";
+import { SHEET_ANIMATION_MS, useSheetPosition } from "./useSheetPosition";
 
-export const SHEET_ANIMATION_MS = 240;
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
 /** A drag that starts sideways belongs to a slider or a row of chips. */
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
@@ -51,7 +51,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowLayout();
-  const sheetRef = useRef<BottomSheet>(null);
+  const sheetRef = useSheetPosition(isOpen);
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
   const [hasSlidOut, setHasSlidOut] = useState(false);
@@ -70,11 +70,6 @@ export function SheetPanel({
   useEffect(() => {
     if (hasSlidOut) reportDismissal();
   }, [hasSlidOut]);
-  useEffect(() => {
-    if (isOpen) return;
-    Keyboard.dismiss();
-    sheetRef.current?.forceClose();
-  }, [isOpen]);
 
   return (
     <View
