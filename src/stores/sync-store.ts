@@ -33,7 +33,7 @@ export interface SyncState extends SyncValues {
   hostSession(): void;
   /** Quits the present session, if any. `code` is a complete, normalised join code. */
   joinSession(code: string): void;
-  /** Cancels a connection attempt, leaves as a member, or ends the session as its leader. */
+  /** Cancels a connection attempt, leaves as a member, or ends the session as its leader. Clears any outcome. */
   quitSession(): void;
   /** Clears `failure` and `endReason`. */
   dismissOutcome(): void;
@@ -48,7 +48,6 @@ interface SyncStoreDependencies {
   notices: NoticeStore;
   audioSession: AudioSession;
   metronome: MetronomeStore;
-  settings?: unknown;
 }
 
 const IDLE_VALUES: SyncValues = {
@@ -59,6 +58,10 @@ const IDLE_VALUES: SyncValues = {
   failure: null,
   endReason: null,
 };
+
+export function isInSession({ status }: SyncValues): boolean {
+  return status === "live" || status === "reconnecting";
+}
 
 export function createSyncStore({ services, notices, audioSession, metronome }: SyncStoreDependencies): SyncStore {
   const { keyValueStore, clock } = services;
@@ -143,9 +146,10 @@ export function createSyncStore({ services, notices, audioSession, metronome }: 
       hostSession: () => startSession("leader", { type: "host" }),
       joinSession: (code) => startSession("member", { type: "join", code }),
       quitSession() {
-        if (session === null) return;
-        session.client.quitSession();
-        releaseSession({ stopsClick: get().role === "leader" });
+        if (session !== null) {
+          session.client.quitSession();
+          releaseSession({ stopsClick: get().role === "leader" });
+        }
         set(IDLE_VALUES);
       },
       dismissOutcome() {

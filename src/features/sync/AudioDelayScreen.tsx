@@ -1,5 +1,90 @@
-import type { ReactNode } from "react";
+import Play from "lucide-react-native/icons/play";
+import Square from "lucide-react-native/icons/square";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-export function AudioDelayScreen(): ReactNode {
-  return null;
+import { Button } from "@/components/Button";
+import { navigateBack } from "@/components/navigation";
+import { RowGroup } from "@/components/RowGroup";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { StackScreen } from "@/components/StackScreen";
+import { SwitchRow } from "@/components/SwitchRow";
+import { OUTPUT_ROUTE_NAMES, OUTPUT_ROUTES, type OutputRoute } from "@/core/settings/settings";
+import { BeatOrbs } from "@/features/metronome/BeatOrbs";
+import { useMetronomeStore, useSettingsStore } from "@/stores/store-hooks";
+import { useWindowLayout } from "@/theme/useWindowLayout";
+
+import { CalibrationSteps } from "./CalibrationSteps";
+import { OutputLatencyControl } from "./OutputLatencyControl";
+import { PanelLayout } from "./PanelLayout";
+
+const ROUTE_OPTIONS = OUTPUT_ROUTES.map((route) => ({ value: route, label: OUTPUT_ROUTE_NAMES[route] }));
+
+export function AudioDelayScreen(): ReactElement {
+  const { height, widthClass } = useWindowLayout();
+  const outputRoute = useMetronomeStore((state) => state.outputRoute);
+  const running = useMetronomeStore((state) => state.running);
+  const isLocked = useMetronomeStore((state) => state.isLocked);
+  const togglePlayback = useMetronomeStore((state) => state.togglePlayback);
+  // The screen follows the output in use until the user selects another.
+  const [selectedRoute, setSelectedRoute] = useState<OutputRoute | null>(null);
+  const editedRoute = selectedRoute ?? outputRoute;
+
+  return (
+    <StackScreen title="Audio delay">
+      <PanelLayout
+        main={
+          <>
+            <CalibrationSteps />
+            <View style={styles.orbs}>
+              <BeatOrbs height={height * (widthClass === "narrow" ? 0.14 : 0.28)} />
+            </View>
+          </>
+        }
+        details={
+          <>
+            <SegmentedControl label="Output" options={ROUTE_OPTIONS} value={editedRoute} onChange={setSelectedRoute} />
+            <OutputLatencyControl route={editedRoute} />
+            <RouteOverrideRow route={editedRoute} />
+          </>
+        }
+        actions={
+          <>
+            {!isLocked && (
+              <Button
+                label={running ? "Stop" : "Play"}
+                icon={running ? Square : Play}
+                style={styles.action}
+                onPress={togglePlayback}
+              />
+            )}
+            <Button label="Done" variant="primary" style={styles.action} onPress={navigateBack} />
+          </>
+        }
+      />
+    </StackScreen>
+  );
 }
+
+/** Android does not name the output in use, so the detected route can be wrong. */
+function RouteOverrideRow({ route }: { route: OutputRoute }): ReactElement {
+  const detectedRoute = useMetronomeStore((state) => state.detectedOutputRoute);
+  const outputRoute = useMetronomeStore((state) => state.outputRoute);
+  const isOverridden = useSettingsStore((state) => state.settings.outputRouteOverride === route);
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  return (
+    <RowGroup>
+      <SwitchRow
+        title={`Always use the ${OUTPUT_ROUTE_NAMES[route]} delay`}
+        description={`Detected: ${OUTPUT_ROUTE_NAMES[detectedRoute]}. In use: ${OUTPUT_ROUTE_NAMES[outputRoute]}.`}
+        isOn={isOverridden}
+        onChange={(isOn) => updateSettings({ outputRouteOverride: isOn ? route : null })}
+      />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  orbs: { flexGrow: 1, justifyContent: "center" },
+  action: { flex: 1 },
+});

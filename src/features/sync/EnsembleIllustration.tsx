@@ -1,0 +1,62 @@
+import type { ReactElement } from "react";
+import Svg, { Circle, G, Rect } from "react-native-svg";
+
+import { useColors } from "@/theme/theme-context";
+import { useWindowLayout } from "@/theme/useWindowLayout";
+
+const VIEW_WIDTH = 320;
+const VIEW_HEIGHT = 190;
+/** Below this, the text and the buttons need most of the window. */
+const SHORT_WINDOW_HEIGHT = 700;
+const WAVE_RADII = [62, 78, 94];
+const DEVICES = [
+  { x: 42, scale: 0.72 },
+  { x: VIEW_WIDTH / 2, scale: 1 },
+  { x: VIEW_WIDTH - 42, scale: 0.72 },
+];
+
+/** Three phones on the same downbeat. */
+export function EnsembleIllustration(): ReactElement {
+  const colors = useColors();
+  const layout = useWindowLayout();
+  const height = Math.min(layout.height * (layout.height < SHORT_WINDOW_HEIGHT ? 0.21 : 0.27), layout.width * 0.52);
+  return (
+    <Svg
+      aria-hidden
+      width={(height * VIEW_WIDTH) / VIEW_HEIGHT}
+      height={height}
+      viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
+    >
+      {WAVE_RADII.map((radius, index) => (
+        <Circle
+          key={radius}
+          cx={VIEW_WIDTH / 2}
+          cy={VIEW_HEIGHT / 2}
+          r={radius}
+          fill="none"
+          stroke={colors.primary}
+          strokeWidth={1.5}
+          opacity={0.6 / 2 ** index}
+        />
+      ))}
+      {DEVICES.map(({ x, scale }) => (
+        <G key={x} transform={`translate(${x} ${VIEW_HEIGHT / 2}) scale(${scale})`}>
+          <Rect
+            x={-34}
+            y={-62}
+            width={68}
+            height={124}
+            rx={14}
+            fill={colors.backgroundElevated}
+            stroke={colors.outline}
+            strokeWidth={2}
+          />
+          <Circle cy={-10} r={16} fill={colors.primary} />
+          {[-14, 0, 14].map((cx) => (
+            <Circle key={cx} cx={cx} cy={24} r={4} fill={colors.outline} />
+          ))}
+        </G>
+      ))}
+    </Svg>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/Button";
+import { RowGroup } from "@/components/RowGroup";
+import { formatMeter, getSubdivisionName } from "@/core/metronome/labels";
+import { AudioDelayRow } from "@/features/metronome/AudioDelayRow";
+import { FollowerBanner } from "@/features/metronome/FollowerBanner";
+import { SummaryBar } from "@/features/metronome/SummaryBar";
+import { VolumeRow } from "@/features/metronome/VolumeRow";
+import { useMetronomeStore, useSyncStore } from "@/stores/store-hooks";
+
+import { BluetoothOffer } from "./BluetoothOffer";
+import { Callout } from "./Callout";
+import { FollowerBeat } from "./FollowerBeat";
+import { MuteButton } from "./MuteButton";
+import { PanelLayout } from "./PanelLayout";
+import { RECONNECTING_MESSAGES } from "./sync-messages";
+
+export function MemberView(): ReactElement {
+  const isReconnecting = useSyncStore((state) => state.status === "reconnecting");
+  const memberCount = useSyncStore((state) => state.memberCount);
+  const quitSession = useSyncStore((state) => state.quitSession);
+  const activeSettings = useMetronomeStore((state) => state.activeSettings);
+
+  return (
+    <PanelLayout
+      main={
+        <>
+          <FollowerBanner />
+          <FollowerBeat />
+        </>
+      }
+      details={
+        <>
+          {isReconnecting && <Callout status="warning" message={RECONNECTING_MESSAGES.member} />}
+          <BluetoothOffer />
+          <SummaryBar
+            items={[
+              { label: "Time", value: formatMeter(activeSettings) },
+              { label: "Subdivision", value: getSubdivisionName(activeSettings) },
+              { label: "Members", value: String(memberCount) },
+            ]}
+          />
+          <RowGroup>
+            <VolumeRow leading={<MuteButton />} />
+            <AudioDelayRow />
+          </RowGroup>
+        </>
+      }
+      actions={<Button label="Leave session" variant="destructive" style={styles.leaveButton} onPress={quitSession} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  leaveButton: { flex: 1 },
+});
