@@ -1,3 +1,1 @@
-export default function ReaderRoute(): null {
-  return null;
-}
+export { ReaderRoute as default } from "@/features/reader/ReaderRoute";

@@ -1,6 +1,6 @@
 import { clamp } from "@/core/shared/clamp";
 
-import { getPageStart, getSpreadStartPage, type Position } from "./layout";
+import { getPageStart, getSpreadStartPage, type Layout, type Position } from "./layout";
 import type { Scene } from "./scene";
 import { getOverflow } from "./zoom";
 
@@ -11,33 +11,10 @@ export type Direction = 1 | -1;
 const MAX_STEP_VIEWPORT_FRACTION = 0.7;
 /** Less than this, in points, is not worth a step of its own. */
 const MIN_STEP_HEIGHT = 8;
-const EDGE_WIDTH_FRACTION = 0.3;
 
-const KEY_DIRECTIONS = new Map<string, Direction>([
-  ["ArrowRight", 1],
-  ["ArrowDown", 1],
-  ["PageDown", 1],
-  ["Space", 1],
-  ["Enter", 1],
-  ["NumpadEnter", 1],
-  ["ArrowLeft", -1],
-  ["ArrowUp", -1],
-  ["PageUp", -1],
-]);
-
-export function getKeyDirection(key: string): Direction | null {
-  return KEY_DIRECTIONS.get(key) ?? null;
-}
-
-/** `null` for a tap in the middle. */
-export function getTapDirection(x: number, viewportWidth: number): Direction | null {
-  if (x < viewportWidth * EDGE_WIDTH_FRACTION) return -1;
-  return x > viewportWidth * (1 - EDGE_WIDTH_FRACTION) ? 1 : null;
-}
-
-/** Where a backward turn lands on `page`. */
-export function getPageEnd(page: number): Position {
-  return { ...getPageStart(page), scrollFraction: 1 };
+/** In the fit-width layout, a backward turn lands at the bottom of `page`. */
+export function getEntryPosition(page: number, direction: Direction, layout: Layout): Position {
+  return { ...getPageStart(page), scrollFraction: layout === "fit-width" && direction === -1 ? 1 : 0 };
 }
 
 /** Divides what remains of the page into equal steps. */
@@ -56,11 +33,6 @@ function turnHalfPage({ page, isHalfTurned }: Position, direction: Direction, pa
   return bottomPage >= 1 && bottomPage < pageCount ? { ...getPageStart(bottomPage), isHalfTurned: true } : null;
 }
 
-function enterPage(page: number, direction: Direction, pageCount: number): Position | null {
-  if (page < 1 || page > pageCount) return null;
-  return direction === 1 ? getPageStart(page) : getPageEnd(page);
-}
-
 /** Returns `null` at either end of the score. */
 export function turnPosition(
   scene: Scene,
@@ -68,14 +40,16 @@ export function turnPosition(
   direction: Direction,
   pageCount: number,
 ): Position | null {
-  const adjacentPosition = enterPage(position.page + direction, direction, pageCount);
+  const enterPage = (page: number): Position | null =>
+    page >= 1 && page <= pageCount ? getEntryPosition(page, direction, scene.layout) : null;
+
   switch (scene.layout) {
     case "whole-page":
-      return adjacentPosition;
+      return enterPage(position.page + direction);
     case "fit-width":
-      return stepWithinPage(scene, position, direction) ?? adjacentPosition;
+      return stepWithinPage(scene, position, direction) ?? enterPage(position.page + direction);
     case "two-pages":
-      return enterPage(getSpreadStartPage(position.page) + 2 * direction, direction, pageCount);
+      return enterPage(getSpreadStartPage(position.page) + 2 * direction);
     case "half-page":
       return turnHalfPage(position, direction, pageCount);
   }

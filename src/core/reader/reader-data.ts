@@ -3,17 +3,23 @@ import { z } from "zod";
 import { LAYOUT_PREFERENCES } from "./layout";
 import { DEFAULT_ZOOM, zoomSchema } from "./zoom";
 
-export const MAX_BOOKMARK_NAME_LENGTH = 60;
-export const ORIENTATION_PREFERENCES = ["automatic", "portrait", "landscape"] as const;
+const MAX_BOOKMARK_NAME_LENGTH = 60;
+const ORIENTATION_PREFERENCES = ["automatic", "portrait", "landscape"] as const;
 
 export const readerPreferencesSchema = z.object({
   layout: z.enum(LAYOUT_PREFERENCES),
   orientation: z.enum(ORIENTATION_PREFERENCES),
 });
 
+export const bookmarkNameSchema = z
+  .string()
+  .trim()
+  .min(1, "Enter a name.")
+  .max(MAX_BOOKMARK_NAME_LENGTH, `Use ${MAX_BOOKMARK_NAME_LENGTH} characters or fewer.`);
+
 const bookmarkSchema = z.object({
   id: z.string(),
-  name: z.string().min(1).max(MAX_BOOKMARK_NAME_LENGTH),
+  name: bookmarkNameSchema,
   /** 1-based. */
   page: z.int().positive(),
 });

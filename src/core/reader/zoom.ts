@@ -4,8 +4,8 @@ import { clamp } from "@/core/shared/clamp";
 
 import type { Point, Size } from "./geometry";
 
-const MIN_SCALE = 1;
-const MAX_SCALE = 5;
+export const MIN_SCALE = 1;
+export const MAX_SCALE = 5;
 
 const fractionSchema = z.number().min(0).max(1);
 
@@ -65,11 +65,4 @@ export function scaleZoom(zoom: Zoom, factor: number, focus: Point, bounds: Zoom
   const ratio = scale / zoom.scale;
   const { x, y } = getContentOrigin(zoom, bounds);
   return getZoomAtOrigin(scale, { x: focus.x + (x - focus.x) * ratio, y: focus.y + (y - focus.y) * ratio }, bounds);
-}
-
-/** The part of a horizontal drag from `zoom` that went past the content's edge. */
-export function getOverdrag(zoom: Zoom, translationX: number, bounds: ZoomBounds): number {
-  "worklet";
-  const pannedZoom = panZoom(zoom, { x: translationX, y: 0 }, bounds);
-  return translationX - (getContentOrigin(pannedZoom, bounds).x - getContentOrigin(zoom, bounds).x);
 }

@@ -1,0 +1,80 @@
+import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
+import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
+import Redo2 from "lucide-react-native/icons/redo-2";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import { type ReactElement, useEffect, useState } from "react";
+import { BackHandler, StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
+import type { Scene } from "@/core/reader/scene";
+import type { PageEdit } from "@/stores/annotation-state";
+import { useAnnotationStore, useStores } from "@/stores/store-hooks";
+import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/theme/metrics";
+
+import { ToolPicker } from "./ToolPicker";
+import { BlurredBar, useIsSingleRowBar } from "../controls/BlurredBar";
+
+/** Can move to the other edge, so that every part of the page can be reached. */
+export function AnnotationBar({ scene }: { scene: Scene }): ReactElement {
+  const { reader, annotations } = useStores();
+  const { setMode, showPage } = reader.getState();
+  const { undoEdit, redoEdit } = annotations.getState();
+  const canUndo = useAnnotationStore((state) => state.undoStack.length > 0);
+  const canRedo = useAnnotationStore((state) => state.redoStack.length > 0);
+  const isSingleRow = useIsSingleRowBar();
+  const [isAtTop, setAtTop] = useState(false);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      setMode("toolbars");
+      return true;
+    });
+    return () => subscription.remove();
+  }, [setMode]);
+
+  function showEditedPage(edit: PageEdit | undefined): void {
+    if (edit && !scene.frames.some(({ page }) => page === edit.page)) showPage(edit.page);
+  }
+
+  return (
+    <BlurredBar edge={isAtTop ? "top" : "bottom"} style={styles.bar}>
+      {!isSingleRow && <ToolPicker />}
+      <View style={styles.row}>
+        <View style={styles.side}>
+          <IconButton
+            icon={Undo2}
+            label="Undo"
+            color="foregroundHigh"
+            disabled={!canUndo}
+            onPress={() => showEditedPage(undoEdit())}
+          />
+          <IconButton
+            icon={Redo2}
+            label="Redo"
+            color="foregroundHigh"
+            disabled={!canRedo}
+            onPress={() => showEditedPage(redoEdit())}
+          />
+        </View>
+        {isSingleRow && <ToolPicker />}
+        <View style={[styles.side, styles.trailingSide]}>
+          <IconButton
+            icon={isAtTop ? ArrowDownToLine : ArrowUpToLine}
+            label={isAtTop ? "Move tools to the bottom" : "Move tools to the top"}
+            onPress={() => setAtTop(!isAtTop)}
+          />
+          <Button label="Done" variant="primary" style={styles.doneButton} onPress={() => setMode("toolbars")} />
+        </View>
+      </View>
+    </BlurredBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: SPACING.xs, paddingVertical: SPACING.xs },
+  row: { flexDirection: "row", alignItems: "center" },
+  side: { flexGrow: 1, flexDirection: "row", alignItems: "center" },
+  trailingSide: { justifyContent: "flex-end", gap: SPACING.xxs },
+  doneButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, borderRadius: RADII.full },
+});

@@ -1,0 +1,84 @@
+import type { ReactElement } from "react";
+import { Dimensions } from "react-native";
+
+import { OptionRow } from "@/components/OptionRow";
+import { Row } from "@/components/Row";
+import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { Sheet } from "@/components/Sheet";
+import { Stepper } from "@/components/Stepper";
+import { LAYOUT_PREFERENCES, type LayoutPreference } from "@/core/reader/layout";
+import { isTabletScreen } from "@/core/reader/page-view-size";
+import type { Scene } from "@/core/reader/scene";
+import { MAX_SCALE, MIN_SCALE } from "@/core/reader/zoom";
+import { useReaderStore, useStores } from "@/stores/store-hooks";
+
+/** Steps of 5% are fine enough to trim a margin. */
+const STEPS_PER_SCALE_UNIT = 20;
+
+const LAYOUT_LABELS: Record<LayoutPreference, { title: string; description: string }> = {
+  automatic: { title: "Automatic", description: "Suits the screen and how you hold it" },
+  "whole-page": { title: "Whole page", description: "One page at a time" },
+  "fit-width": { title: "Fit to width", description: "Each turn steps down the page" },
+  "two-pages": { title: "Two pages", description: "Side by side, like an open book" },
+  "half-page": { title: "Half-page turns", description: "The top half turns first, so you can read ahead" },
+};
+
+const ORIENTATION_OPTIONS = [
+  { value: "automatic", label: "Automatic" },
+  { value: "portrait", label: "Portrait" },
+  { value: "landscape", label: "Landscape" },
+] as const;
+
+interface LayoutSheetProps {
+  scene: Scene;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+export function LayoutSheet({ scene: { zoom, viewport }, isOpen, onClose }: LayoutSheetProps): ReactElement {
+  const { updatePreferences, applyZoom } = useStores().reader.getState();
+  const preferences = useReaderStore((state) => state.preferences);
+
+  return (
+    <Sheet isOpen={isOpen} title="Page layout" onClose={onClose}>
+      <RowGroup>
+        {LAYOUT_PREFERENCES.map((layout) => (
+          <OptionRow
+            key={layout}
+            {...LAYOUT_LABELS[layout]}
+            isSelected={layout === preferences.layout}
+            onPress={() => updatePreferences({ layout })}
+          />
+        ))}
+      </RowGroup>
+      <RowGroup>
+        <Row
+          title="Zoom"
+          description="Kept for this score"
+          trailing={
+            <Stepper
+              label="Zoom"
+              value={Math.round(zoom.scale * STEPS_PER_SCALE_UNIT)}
+              minimum={MIN_SCALE * STEPS_PER_SCALE_UNIT}
+              maximum={MAX_SCALE * STEPS_PER_SCALE_UNIT}
+              valueText={`${Math.round(zoom.scale * 100)}%`}
+              onChange={(stepCount) => applyZoom({ ...zoom, scale: stepCount / STEPS_PER_SCALE_UNIT }, viewport)}
+            />
+          }
+        />
+      </RowGroup>
+      {!isTabletScreen(Dimensions.get("screen")) && (
+        <Section title="Rotation while reading">
+          <SegmentedControl
+            label="Rotation"
+            options={ORIENTATION_OPTIONS}
+            value={preferences.orientation}
+            onChange={(orientation) => updatePreferences({ orientation })}
+          />
+        </Section>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,24 @@
+import { useEffect } from "react";
+
+import { useServices } from "@/services/services-context";
+import { useReaderStore, useSettingsStore } from "@/stores/store-hooks";
+
+/** Applies the keep-awake setting, fullscreen and the orientation lock while the caller is mounted. */
+export function useReadingDisplay(): void {
+  const { keepAwake, display } = useServices();
+  const isKeptAwake = useSettingsStore((state) => state.settings.keepAwake);
+  const isFullscreen = useReaderStore((state) => state.mode === "fullscreen");
+  const orientation = useReaderStore((state) => state.preferences.orientation);
+
+  useEffect(() => {
+    if (isKeptAwake) return keepAwake.acquireLock("reader");
+  }, [keepAwake, isKeptAwake]);
+
+  useEffect(() => {
+    if (isFullscreen) return display.hideSystemBars();
+  }, [display, isFullscreen]);
+
+  useEffect(() => {
+    if (orientation !== "automatic") return display.lockOrientation(orientation);
+  }, [display, orientation]);
+}
