@@ -36,7 +36,7 @@ export const FAILURE_MESSAGES: Record<ConnectFailure, SyncMessage> = {
   "rate-limited": {
     icon: Hourglass,
     title: "Too many tries",
-    description: "There have been too many from this network. Wait a few minutes, then try again.",
+    description: "There have been too many from this network. Wait up to 10 minutes, then try again.",
   },
 };
 
