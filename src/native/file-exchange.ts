@@ -12,10 +12,17 @@ const FILE_TYPES: Record<ExchangedFileType, { mimeType: string; UTI: string }> =
 };
 /** Mail and chat apps often save a file with this type. */
 const UNKNOWN_MIME_TYPE = "application/octet-stream";
+const UNKNOWN_FILE_NAME = "Untitled score.pdf";
 
 /** iOS puts its copies in `Documents/Inbox` ("Open in") and `tmp/<bundle id>-Inbox` (the picker). */
 function isSystemCopy(uri: string): boolean {
   return Platform.OS === "ios" && /\/(Documents\/|tmp\/[^/]+-)Inbox\/[^/]+$/.test(uri);
+}
+
+/** A `content:` URL can end in a document id such as `primary:Etude.pdf` or `msf:1234`. */
+function getIncomingFileName(url: string): string {
+  const { name } = new File(url);
+  return url.startsWith("content:") ? (/[^:]+\.pdf$/i.exec(name)?.[0] ?? UNKNOWN_FILE_NAME) : name;
 }
 
 export function createNativeFileExchange(): FileExchange {
@@ -33,7 +40,8 @@ export function createNativeFileExchange(): FileExchange {
     },
     subscribeToIncomingFiles(listener) {
       function handleUrl(url: string | null): void {
-        if (url !== null && isIncomingFileUrl(url)) listener({ uri: url, name: new File(url).name, byteCount: null });
+        if (url !== null && isIncomingFileUrl(url))
+          listener({ uri: url, name: getIncomingFileName(url), byteCount: null });
       }
       if (!hasReportedInitialUrl) void Linking.getInitialURL().then(handleUrl);
       hasReportedInitialUrl = true;

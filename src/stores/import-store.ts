@@ -47,7 +47,7 @@ export interface ImportState {
 export type ImportStore = StoreApi<ImportState>;
 
 interface ImportStoreDependencies {
-  services: Pick<Services, "clock" | "random" | "fileStore" | "fileExchange">;
+  services: Pick<Services, "clock" | "random" | "fileStore" | "fileExchange" | "keepAwake">;
   notices: NoticeStore;
   library: LibraryStore;
 }
@@ -90,11 +90,14 @@ export function createImportStore({ services, notices, library }: ImportStoreDep
 
     async function runSteps(kind: ImportProgress["kind"], steps: BatchStep[]): Promise<ImportResult[]> {
       await library.getState().loadLibrary();
+      // A locked phone draws no page view, so a long import would stall.
+      const releaseLock = services.keepAwake.acquireLock("import");
       const results: ImportResult[] = [];
       for (const { fileName, run } of steps) {
         set({ progress: { kind, fileName, completedCount: results.length, totalCount: steps.length } });
         results.push({ ...(await run()), fileName });
       }
+      releaseLock();
       set({ progress: null, isCancelled: false });
       return results;
     }

@@ -1,8 +1,10 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { Score } from "@/core/library/score";
 import type { SortOrder } from "@/core/library/score-sort";
 import { createTaskQueue } from "@/core/shared/task-queue";
 import { createLibraryStorage, type LibraryContents } from "@/services/library/library-storage";
+import { sharePdf } from "@/services/library/pdf-sharing";
 import type { Services } from "@/services/services";
 import { SORT_ORDER_COLLECTION } from "@/services/storage/sort-order-collection";
 
@@ -24,12 +26,13 @@ export interface LibraryState
   /** Reads the storage again, after a restore has written to it. */
   reloadLibrary(): Promise<void>;
   setSortOrder(sortOrder: SortOrder): void;
+  shareScore(score: Score): Promise<void>;
 }
 
 export type LibraryStore = StoreApi<LibraryState>;
 
 interface LibraryStoreDependencies {
-  services: Pick<Services, "keyValueStore" | "fileStore" | "clock" | "random" | "appLifecycle">;
+  services: Pick<Services, "keyValueStore" | "fileStore" | "fileExchange" | "clock" | "random" | "appLifecycle">;
   notices: NoticeStore;
   presets: PresetStore;
 }
@@ -39,6 +42,7 @@ const EMPTY_CONTENTS: LibraryContents = {
   sets: new Map(),
   missingFileScoreIds: new Set(),
   recoverableScoreIds: [],
+  thumbnailScoreIds: new Set(),
   unreadableRecords: [],
 };
 
@@ -52,6 +56,10 @@ export function createLibraryStore({ services, notices, presets }: LibraryStoreD
     collection: SORT_ORDER_COLLECTION,
     displayName: "sorting preferences",
   });
+
+  function showStorageError(message: string): void {
+    notices.getState().showError(`${message} Check that your device has free space, then try again.`);
+  }
 
   return createStore<LibraryState>((set, get) => {
     async function readStorage(): Promise<void> {
@@ -88,7 +96,7 @@ export function createLibraryStore({ services, notices, presets }: LibraryStoreD
           await runChange(change);
           return true;
         } catch {
-          notices.getState().showError(`${failureMessage} Check that your device has free space, then try again.`);
+          showStorageError(failureMessage);
           return false;
         }
       },
@@ -109,6 +117,7 @@ export function createLibraryStore({ services, notices, presets }: LibraryStoreD
         set({ sortOrder });
         storedSortOrder.saveValue(sortOrder);
       },
+      shareScore: (score) => sharePdf(services, score).catch(() => showStorageError("The PDF couldn't be shared.")),
     };
   });
 }

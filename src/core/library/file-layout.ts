@@ -32,7 +32,7 @@ export function getScoreFilePaths(scoreId: string): string[] {
   return [getScorePath(scoreId), getThumbnailPath(scoreId), getAnnotationPath(scoreId)];
 }
 
-/** Returns the score id in the name of a file of `SCORE_DIRECTORY`, or `null` for any other name. */
-export function parseScoreFileName(fileName: string): string | null {
-  return /^([\w-]+)\.pdf$/.exec(fileName)?.[1] ?? null;
+/** Returns the score ids in the names of a directory's files, without the names that lack `extension`. */
+export function parseScoreIds(fileNames: readonly string[], extension: ".pdf" | ".jpg"): Set<string> {
+  return new Set(fileNames.filter((name) => name.endsWith(extension)).map((name) => name.slice(0, -extension.length)));
 }

@@ -1,3 +1,4 @@
+import type { PerformanceSet } from "./performance-set";
 import type { Score } from "./score";
 import type { IndexedScore } from "./score-index";
 import { foldText } from "./text-keys";
@@ -9,7 +10,7 @@ export interface ScoreFilter {
   isFavouritesOnly: boolean;
   genre: string | null;
   instrument: string | null;
-  scoreIds: readonly string[] | null;
+  setId: string | null;
 }
 
 export const EMPTY_FILTER: ScoreFilter = {
@@ -17,12 +18,16 @@ export const EMPTY_FILTER: ScoreFilter = {
   isFavouritesOnly: false,
   genre: null,
   instrument: null,
-  scoreIds: null,
+  setId: null,
 };
 
 /** Keeps the order of `scores`. */
-export function filterScores(scores: readonly IndexedScore[], filter: ScoreFilter): Score[] {
-  const { query, isFavouritesOnly, genre, instrument, scoreIds } = filter;
+export function filterScores(
+  scores: readonly IndexedScore[],
+  filter: ScoreFilter,
+  sets: ReadonlyMap<string, PerformanceSet>,
+): Score[] {
+  const { query, isFavouritesOnly, genre, instrument, setId } = filter;
   let matches = scores;
   if (isFavouritesOnly) matches = matches.filter(({ score }) => score.favourite);
   if (genre !== null) {
@@ -33,8 +38,8 @@ export function filterScores(scores: readonly IndexedScore[], filter: ScoreFilte
     const key = foldText(instrument);
     matches = matches.filter(({ instrumentKey }) => instrumentKey === key);
   }
-  if (scoreIds !== null) {
-    const ids = new Set(scoreIds);
+  if (setId !== null) {
+    const ids = new Set(sets.get(setId)?.scoreIds);
     matches = matches.filter(({ score }) => ids.has(score.id));
   }
   // Splitting at punctuation lets "op.72" find "Op. 72".

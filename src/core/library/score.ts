@@ -32,8 +32,8 @@ export const scoreSchema = z.object({
 
 export type Score = z.infer<typeof scoreSchema>;
 
-/** The fields that the user edits. */
-export type ScoreDetails = Pick<Score, "title" | "composer" | "genre" | "instrument" | "favourite" | "presetId">;
+/** The fields that the edit form saves. */
+export type ScoreDetails = Pick<Score, "title" | "composer" | "genre" | "instrument" | "presetId">;
 
 /** The fields that come from the PDF. */
 export type ScoreFileProperties = Pick<Score, "pageCount" | "pageAspectRatio" | "contentHash">;

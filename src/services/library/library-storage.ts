@@ -2,9 +2,11 @@ import {
   DELETION_DIRECTORY,
   getDeletionMarkerPath,
   getScoreFilePaths,
-  parseScoreFileName,
+  getThumbnailPath,
+  parseScoreIds,
   SCORE_DIRECTORY,
   TEMPORARY_DIRECTORY,
+  THUMBNAIL_DIRECTORY,
 } from "@/core/library/file-layout";
 import { type PerformanceSet, removeSetEntries } from "@/core/library/performance-set";
 import type { Score } from "@/core/library/score";
@@ -23,6 +25,7 @@ export interface LibraryContents {
   missingFileScoreIds: ReadonlySet<string>;
   /** Scores whose PDF exists and whose record does not. */
   recoverableScoreIds: readonly string[];
+  thumbnailScoreIds: ReadonlySet<string>;
   /** Score and set records that stay stored but are not shown. */
   unreadableRecords: readonly UnreadableRecord[];
 }
@@ -35,6 +38,8 @@ export interface LibraryStorage {
   addScore(score: Score, sourcePath: string): Promise<void>;
   /** Does the same for a score that exists and has no PDF. */
   replaceScoreFile(score: Score, sourcePath: string): Promise<void>;
+  /** Moves the image at `sourcePath` into the library. */
+  saveThumbnail(scoreId: string, sourcePath: string): Promise<void>;
   /** The score is deleted once this resolves. `finishDeletions` or the next load removes what belongs to it. */
   commitDeletion(scoreId: string): Promise<void>;
   /** Removes the scores' entries and files, and resolves to `sets` without those entries. Never rejects. */
@@ -82,12 +87,13 @@ export function createLibraryStorage(services: Pick<Services, "keyValueStore" | 
   }
 
   async function loadContents(): Promise<LibraryContents> {
-    const [scores, sets, fileNames] = await Promise.all([
+    const [scores, sets, fileNames, thumbnailNames] = await Promise.all([
       scoreRepository.loadRecords(),
       setRepository.loadRecords(),
       fileStore.listFiles(SCORE_DIRECTORY),
+      fileStore.listFiles(THUMBNAIL_DIRECTORY),
     ]);
-    const fileIds = new Set(fileNames.flatMap((fileName) => parseScoreFileName(fileName) ?? []));
+    const fileIds = parseScoreIds(fileNames, ".pdf");
     const recordIds = new Set([...scores.records.keys(), ...scores.unreadableRecords.map(({ id }) => id)]);
     const deletedIds = await findCommittedDeletions(recordIds);
     if (!hasLoaded) await fileStore.deleteDirectory(TEMPORARY_DIRECTORY).catch(ignoreFailure);
@@ -97,6 +103,7 @@ export function createLibraryStorage(services: Pick<Services, "keyValueStore" | 
       sets: await finishDeletions(deletedIds, sets.records),
       missingFileScoreIds: new Set([...scores.records.keys()].filter((id) => !fileIds.has(id))),
       recoverableScoreIds: [...fileIds].filter((id) => !recordIds.has(id) && !deletedIds.includes(id)),
+      thumbnailScoreIds: parseScoreIds(thumbnailNames, ".jpg"),
       unreadableRecords: [...scores.unreadableRecords, ...sets.unreadableRecords],
     };
   }
@@ -119,6 +126,7 @@ export function createLibraryStorage(services: Pick<Services, "keyValueStore" | 
       await saveScore(score);
       await fileStore.moveFile(sourcePath, score.fileUri);
     },
+    saveThumbnail: (scoreId, sourcePath) => fileStore.moveFile(sourcePath, getThumbnailPath(scoreId)),
     async commitDeletion(scoreId) {
       // The marker tells a half-deleted score from a PDF whose record has vanished.
       await fileStore.writeText(getDeletionMarkerPath(scoreId), "");

@@ -1,6 +1,5 @@
 import type { PdfDocument } from "@/core/reader/pdf-document";
 
-import type { PageViewHandle } from "../reader/pdf-renderer";
 import type { Services } from "../services";
 
 /** Long enough for a scan of several hundred megabytes on an old phone. */
@@ -9,11 +8,14 @@ export const LOAD_TIMEOUT_MS = 30_000;
 export const CAPTURE_DELAY_MS = 1000;
 const CAPTURE_TIMEOUT_MS = 5000;
 
+/** Resolves to the URI of a JPEG of the page view, or to `null` if the view is gone. */
+type CaptureImage = () => Promise<string | null>;
+
 /** Asks the screen to mount a page view, which is the only way in which the platform opens a PDF. */
 export interface InspectionRequest {
   key: string;
   fileUri: string;
-  reportLoad(document: PdfDocument, view: PageViewHandle): void;
+  reportLoad(document: PdfDocument, captureImage: CaptureImage): void;
   reportError(): void;
 }
 
@@ -35,28 +37,27 @@ export function createPdfInspector(
 ): PdfInspector {
   let cancelLoad: (() => void) | undefined;
 
-  function loadDocument(path: string): Promise<{ document: PdfDocument; view: PageViewHandle } | null> {
+  function loadDocument(path: string): Promise<{ document: PdfDocument; captureImage: CaptureImage } | null> {
     return new Promise((resolve) => {
       const cancelTimeout = clock.startTimeout(() => resolve(null), LOAD_TIMEOUT_MS);
       function reportError(): void {
         cancelTimeout();
         resolve(null);
       }
-      function reportLoad(document: PdfDocument, view: PageViewHandle): void {
+      function reportLoad(document: PdfDocument, captureImage: CaptureImage): void {
         cancelTimeout();
-        resolve(document.pageCount > 0 ? { document, view } : null);
+        resolve(document.pageCount > 0 ? { document, captureImage } : null);
       }
       cancelLoad = reportError;
       onRequestChange({ key: random.createId(), fileUri: fileStore.getUri(path), reportLoad, reportError });
     });
   }
 
-  async function captureThumbnail(view: PageViewHandle): Promise<string | null> {
+  async function captureThumbnail(captureImage: CaptureImage): Promise<string | null> {
     await new Promise<void>((resolve) => clock.startTimeout(resolve, CAPTURE_DELAY_MS));
     return new Promise((resolve) => {
       const cancelTimeout = clock.startTimeout(() => resolve(null), CAPTURE_TIMEOUT_MS);
-      view
-        .captureImage()
+      captureImage()
         .then(resolve, () => resolve(null))
         .finally(cancelTimeout);
     });
@@ -65,7 +66,10 @@ export function createPdfInspector(
   return {
     async inspectPdf(path) {
       const loaded = await loadDocument(path);
-      const inspection = loaded && { document: loaded.document, thumbnailUri: await captureThumbnail(loaded.view) };
+      const inspection = loaded && {
+        document: loaded.document,
+        thumbnailUri: await captureThumbnail(loaded.captureImage),
+      };
       onRequestChange(null);
       return inspection;
     },

@@ -1,4 +1,4 @@
-import { getScorePath, getTemporaryPath, getThumbnailPath } from "@/core/library/file-layout";
+import { getScorePath, getTemporaryPath } from "@/core/library/file-layout";
 import { createTitleFromFileName } from "@/core/library/file-names";
 import type { ImportFailureReason } from "@/core/library/import-checks";
 import type { Score, ScoreFileProperties } from "@/core/library/score";
@@ -58,7 +58,7 @@ export function createScoreImporter(dependencies: ScoreImporterDependencies): Sc
   function saveThumbnail(scoreId: string, imageUri: string): Promise<void> {
     return withTemporaryPath("jpg", async (path) => {
       await fileStore.copyFromUri(imageUri, path);
-      await fileStore.moveFile(path, getThumbnailPath(scoreId));
+      await library.getState().saveThumbnail(scoreId, path);
     });
   }
 

@@ -12,6 +12,8 @@ export interface ScoreFileActions {
   addRecoveredScore(fields: NewScoreFields): Promise<void>;
   /** Gives the PDF at `sourcePath` to one of `missingFileScoreIds`, which keeps its details, sets and markings. */
   replaceScoreFile(scoreId: string, properties: ScoreFileProperties, sourcePath: string): Promise<void>;
+  /** Moves the image at `sourcePath` into the library. */
+  saveThumbnail(scoreId: string, sourcePath: string): Promise<void>;
 }
 
 export function createScoreFileActions(context: LibraryContext): ScoreFileActions {
@@ -51,6 +53,11 @@ export function createScoreFileActions(context: LibraryContext): ScoreFileAction
             : { ...score, ...properties, lastPage: Math.min(score.lastPage, properties.pageCount) };
         await storage.replaceScoreFile(updatedScore, sourcePath);
         publishScore(updatedScore);
+      }),
+    saveThumbnail: (scoreId, sourcePath) =>
+      runChange(async () => {
+        await storage.saveThumbnail(scoreId, sourcePath);
+        setContents({ thumbnailScoreIds: new Set(getContents().thumbnailScoreIds).add(scoreId) });
       }),
   };
 }

@@ -1,0 +1,1 @@
+export { redirectSystemPath } from "@/features/library/imports/redirect-system-path";

@@ -1,0 +1,1 @@
+export { AddScoresScreen as default } from "@/features/library/sets/AddScoresScreen";

@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { type Control, useController } from "react-hook-form";
+
+import { TextField, type TextFieldProps } from "@/components/TextField";
+import type { CategoryField } from "@/core/library/categories";
+import type { ScoreFormInput, ScoreFormOutput } from "@/core/library/library-forms";
+
+export type ScoreFormControl = Control<ScoreFormInput, unknown, ScoreFormOutput>;
+
+interface ScoreTextFieldProps extends TextFieldProps {
+  control: ScoreFormControl;
+  name: "title" | "composer" | CategoryField;
+}
+
+export function ScoreTextField({ control, name, ...props }: ScoreTextFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      {...props}
+      value={field.value}
+      errorMessage={fieldState.error?.message}
+      autoCapitalize="words"
+      // Autocorrection rewrites the names of composers and works.
+      autoCorrect={false}
+      returnKeyType="done"
+      onChangeText={field.onChange}
+    />
+  );
+}

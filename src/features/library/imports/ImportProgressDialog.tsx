@@ -1,0 +1,95 @@
+import { Portal } from "@gorhom/portal";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { useOverlayRegistration } from "@/components/OverlayProvider";
+import { ProgressBar } from "@/components/ProgressBar";
+import { Text } from "@/components/Text";
+import type { ImportProgress } from "@/stores/import-store";
+import { useImportStore, useStores } from "@/stores/store-hooks";
+import { RADII, SPACING } from "@/theme/metrics";
+import { createThemedStyles } from "@/theme/theme-context";
+import { useWindowLayout } from "@/theme/useWindowLayout";
+
+import { InspectionViews } from "./InspectionViews";
+
+function formatProgressTitle({ kind, completedCount, totalCount }: ImportProgress): string {
+  const verb = kind === "recovery" ? "Recovering" : "Importing";
+  return totalCount === 1 ? `${verb} PDF` : `${verb} ${completedCount + 1} of ${totalCount}`;
+}
+
+/** Stays mounted while it is closed, because its page views must outlive the import. */
+export function ImportProgressDialog(): ReactElement {
+  const styles = useStyles();
+  const { isLow } = useWindowLayout();
+  const { cancelImport } = useStores().imports.getState();
+  const progress = useImportStore((state) => (state.prompt === null ? state.progress : null));
+  const isCancelled = useImportStore((state) => state.isCancelled);
+  const isOpen = progress !== null;
+  useOverlayRegistration(isOpen, cancelImport);
+
+  return (
+    <Portal>
+      <View
+        aria-modal={isOpen}
+        aria-hidden={!isOpen}
+        collapsable={false}
+        style={[styles.overlay, !isOpen && styles.closedOverlay]}
+      >
+        <View collapsable={false} style={[styles.dialog, isLow && styles.lowDialog]}>
+          <InspectionViews />
+          {isOpen && (
+            <View style={[styles.status, isLow && styles.lowStatus]}>
+              <View>
+                <Text
+                  variant="title"
+                  role="heading"
+                  aria-live="polite"
+                  isCentered
+                  isTabular
+                  maxFontSizeMultiplier={1.5}
+                >
+                  {formatProgressTitle(progress)}
+                </Text>
+                <Text color="foregroundMedium" isCentered numberOfLines={1} ellipsizeMode="middle">
+                  {progress.fileName}
+                </Text>
+              </View>
+              {progress.totalCount > 1 && (
+                <ProgressBar label="Files done" fraction={progress.completedCount / progress.totalCount} />
+              )}
+              <Button label={isCancelled ? "Cancelling" : "Cancel"} isBusy={isCancelled} onPress={cancelImport} />
+            </View>
+          )}
+        </View>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: SPACING.lg,
+    backgroundColor: colors.scrim,
+  },
+  closedOverlay: { opacity: 0, pointerEvents: "none" },
+  dialog: {
+    width: "100%",
+    maxWidth: 340,
+    alignItems: "center",
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADII.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.backgroundOverlay,
+  },
+  lowDialog: { maxWidth: 480, flexDirection: "row", gap: SPACING.lg },
+  status: { alignSelf: "stretch", justifyContent: "center", gap: SPACING.md },
+  lowStatus: { flex: 1 },
+}));
