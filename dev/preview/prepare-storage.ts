@@ -1,3 +1,14 @@
+import { SCORE_DIRECTORY } from "@/core/library/file-layout";
 import type { Services } from "@/services/services";
+import { damageSampleLibrary, seedGeneratedScores, seedSampleLibrary } from "@dev/samples/sample-library";
 
-export async function prepareStorage(services: Services, parameters: URLSearchParams): Promise<void> {}
+/**
+ * Fills an empty library before the app starts. `samples=1` seeds the sample library, `samples=damaged` adds a missing
+ * file and other faults to it, and `generatedScores=5000` adds that many scores to either.
+ */
+export async function prepareStorage(services: Services, parameters: URLSearchParams): Promise<void> {
+  if (!parameters.has("samples") || (await services.fileStore.listFiles(SCORE_DIRECTORY)).length > 0) return;
+  await seedSampleLibrary(services);
+  await seedGeneratedScores(services, Number(parameters.get("generatedScores")));
+  if (parameters.get("samples") === "damaged") await damageSampleLibrary(services);
+}

@@ -10,8 +10,11 @@ const FILE_TYPES: Record<ExchangedFileType, { mimeType: string; UTI: string }> =
   pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
   zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
 };
-/** Mail and chat apps often save a file with this type. */
-const UNKNOWN_MIME_TYPE = "application/octet-stream";
+/** Mail and chat apps often save a file under another type than its own. */
+const PICKER_MIME_TYPES: Record<ExchangedFileType, string[]> = {
+  pdf: [FILE_TYPES.pdf.mimeType, "application/octet-stream"],
+  zip: [FILE_TYPES.zip.mimeType, "application/x-zip-compressed", "application/octet-stream"],
+};
 const UNKNOWN_FILE_NAME = "Untitled score.pdf";
 
 /** iOS puts its copies in `Documents/Inbox` ("Open in") and `tmp/<bundle id>-Inbox` (the picker). */
@@ -31,7 +34,7 @@ export function createNativeFileExchange(): FileExchange {
   return {
     async pickFiles({ type, allowsMultiple }) {
       const { assets } = await getDocumentAsync({
-        type: [FILE_TYPES[type].mimeType, UNKNOWN_MIME_TYPE],
+        type: PICKER_MIME_TYPES[type],
         multiple: allowsMultiple,
         // With a cache copy, one unreadable file rejects the whole selection.
         copyToCacheDirectory: false,

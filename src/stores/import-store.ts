@@ -128,10 +128,10 @@ export function createImportStore({ services, notices, library }: ImportStoreDep
     }
 
     async function recoverScores(): Promise<void> {
-      const steps = library.getState().recoverableScoreIds.map((scoreId, index) => {
-        const title = `Recovered score ${index + 1}`;
-        return { fileName: title, run: () => importer.recoverScore(scoreId, title) };
-      });
+      const steps = library.getState().recoverableScoreIds.map((scoreId) => ({
+        fileName: "A score that was missing from the list",
+        run: () => importer.recoverScore(scoreId),
+      }));
       const results = await runSteps("recovery", steps);
       const failedCount = results.filter(({ status }) => status === "failed").length;
       const recoveredCount = results.filter(({ status }) => status === "imported").length;

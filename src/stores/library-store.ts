@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Score } from "@/core/library/score";
 import type { SortOrder } from "@/core/library/score-sort";
 import { createTaskQueue } from "@/core/shared/task-queue";
-import { createLibraryStorage, type LibraryContents } from "@/services/library/library-storage";
+import { createLibraryStorage, type LibraryContents, type LibraryStorage } from "@/services/library/library-storage";
 import { sharePdf } from "@/services/library/pdf-sharing";
 import type { Services } from "@/services/services";
 import { SORT_ORDER_COLLECTION } from "@/services/storage/sort-order-collection";
@@ -23,8 +23,8 @@ export interface LibraryState
   sortOrder: SortOrder;
   /** Loads once; a later call only retries a failed load. Never rejects: read `status`. */
   loadLibrary(): Promise<void>;
-  /** Reads the storage again, after a restore has written to it. */
-  reloadLibrary(): Promise<void>;
+  /** Runs a restore's writes between other changes, then reads the storage again, also after a failure. */
+  changeStorage<Result>(change: (storage: LibraryStorage) => Promise<Result>): Promise<Result>;
   setSortOrder(sortOrder: SortOrder): void;
   shareScore(score: Score): Promise<void>;
 }
@@ -112,7 +112,7 @@ export function createLibraryStore({ services, notices, presets }: LibraryStoreD
       status: "idle",
       sortOrder: "title",
       loadLibrary: () => enqueueTask(ensureLoaded),
-      reloadLibrary: () => enqueueTask(readStorage),
+      changeStorage: (change) => enqueueTask(() => change(storage).finally(readStorage)),
       setSortOrder(sortOrder) {
         set({ sortOrder });
         storedSortOrder.saveValue(sortOrder);

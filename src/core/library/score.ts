@@ -3,6 +3,8 @@ import { z } from "zod";
 import { getScorePath } from "./file-layout";
 
 export const MAX_SCORE_TEXT_LENGTH = 120;
+/** A PDF does not hold its score's title, so a recovered score has this one until it is edited or restored. */
+export const RECOVERED_SCORE_TITLE = "Recovered score";
 
 /** An id is part of a file name, so it holds no separator or dot. */
 export const libraryIdSchema = z.string().regex(/^[\w-]{1,64}$/);

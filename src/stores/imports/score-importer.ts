@@ -1,7 +1,7 @@
 import { getScorePath, getTemporaryPath } from "@/core/library/file-layout";
 import { createTitleFromFileName } from "@/core/library/file-names";
 import type { ImportFailureReason } from "@/core/library/import-checks";
-import type { Score, ScoreFileProperties } from "@/core/library/score";
+import { RECOVERED_SCORE_TITLE, type Score, type ScoreFileProperties } from "@/core/library/score";
 import type { PdfInspector } from "@/services/library/pdf-inspector";
 import { stagePdf } from "@/services/library/pdf-staging";
 import type { Services } from "@/services/services";
@@ -20,7 +20,7 @@ export interface ScoreImporter {
   importFile(file: ExternalFile, confirmDuplicate: (existingScore: Score) => Promise<boolean>): Promise<ImportOutcome>;
   replaceFile(scoreId: string, file: ExternalFile): Promise<ImportOutcome>;
   /** Keeps the PDF whatever the outcome. */
-  recoverScore(scoreId: string, title: string): Promise<ImportOutcome>;
+  recoverScore(scoreId: string): Promise<ImportOutcome>;
 }
 
 interface ScoreImporterDependencies {
@@ -120,12 +120,12 @@ export function createScoreImporter(dependencies: ScoreImporterDependencies): Sc
         );
       }),
     replaceFile: (scoreId, file) => withStagedFile(scoreId, file, commitReplacement),
-    async recoverScore(scoreId, title) {
+    async recoverScore(scoreId) {
       const path = getScorePath(scoreId);
       try {
         const candidate = { scoreId, path, contentHash: await fileStore.computeHash(path) };
         return await validateAndCommit(candidate, (properties) =>
-          library.getState().addRecoveredScore({ id: scoreId, title, ...properties }),
+          library.getState().addRecoveredScore({ id: scoreId, title: RECOVERED_SCORE_TITLE, ...properties }),
         );
       } catch {
         return STORAGE_FAILURE;
