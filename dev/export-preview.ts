@@ -1,10 +1,8 @@
-import { execFileSync } from "node:child_process";
-
-import { copyPdfjsFiles, EXPO_ENVIRONMENT, PREVIEW_DIRECTORY } from "./preview-files";
+import { runExpo } from "./expo-cli";
+import { PREVIEW_DIRECTORY, PREVIEW_EXPORT_DIRECTORY } from "./paths";
+import { copyPdfjsFiles } from "./pdfjs-files";
 
 copyPdfjsFiles();
-execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "export", "--platform", "web", "--no-minify"], {
-  cwd: PREVIEW_DIRECTORY,
-  env: EXPO_ENVIRONMENT,
-  stdio: "inherit",
-});
+// Unminified, the export is faster and its stack traces are readable.
+runExpo(["export", PREVIEW_DIRECTORY, "--platform", "web", "--no-minify", "--output-dir", PREVIEW_EXPORT_DIRECTORY]);
+console.log(`Exported the preview to ${PREVIEW_EXPORT_DIRECTORY}`);

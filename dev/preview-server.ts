@@ -3,7 +3,7 @@ import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import sirv from "sirv";
 
-import { PREVIEW_EXPORT_DIRECTORY } from "./preview-files";
+import { PREVIEW_EXPORT_DIRECTORY } from "./paths";
 
 export interface PreviewServer {
   url: string;

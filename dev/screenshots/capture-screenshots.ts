@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { parseArgs } from "node:util";
 
 import { getChromiumOptions } from "../chromium";
-import { PROJECT_DIRECTORY } from "../preview-files";
+import { PROJECT_DIRECTORY } from "../paths";
 import { startPreviewServer } from "../preview-server";
 import { writeContactSheet } from "./contact-sheet";
 import type { Scene } from "./scene";
