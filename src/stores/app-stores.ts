@@ -40,7 +40,7 @@ export function createAppStores(services: Services): AppStores {
   const tuner = createTunerStore({ services, notices, settings, audioSession, metronome, tunings });
   const library = createLibraryStore({ services, notices, presets });
   const imports = createImportStore({ services, notices, library });
-  const reader = createReaderStore({ services, notices, settings, library, presets, metronome });
+  const reader = createReaderStore({ services, notices, library, presets });
   const annotations = createAnnotationStore({ services, notices, library });
   const sync = createSyncStore({ services, notices, audioSession, metronome });
   const backup = createBackupStore({ services, notices, settings, presets, tunings, tuner, library });

@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 
 import { OverlayProvider } from "@/components/OverlayProvider";
+import { ImportHost } from "@/features/library/ImportHost";
 import { ReaderHost } from "@/features/reader/ReaderHost";
 import { useActiveColorScheme, useColors } from "@/theme/theme-context";
 
@@ -21,6 +22,7 @@ export function RootLayout(): ReactElement {
           <Stack.Screen name="reader/[scoreId]" options={{ animation: "none", gestureEnabled: false }} />
         </Stack>
         <ReaderHost />
+        <ImportHost />
       </OverlayProvider>
       <NoticeBanner />
     </>
