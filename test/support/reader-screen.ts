@@ -1,0 +1,56 @@
+import { act, screen, within } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import type { Point, Size } from "@/core/reader/geometry";
+import { createFakeServices, type FakeServices } from "@test/fakes/fake-services";
+
+import { PHONE_PORTRAIT, storeReaderLibrary } from "./reader-library";
+import { advanceTime, renderApp, type TestApp } from "./render-app";
+
+/** Long enough for the whole pool to load and render at the fake renderer's default speed. */
+export const POOL_FILL_TIME_MS = 2000;
+
+export function setWindowSize(size: Size): void {
+  const dimensions = { ...size, scale: 3, fontScale: 1 };
+  act(() => Dimensions.set({ window: dimensions, screen: dimensions }));
+}
+
+/** `path` follows "/reader/". Without `services`, the device holds the library of `storeReaderLibrary`. */
+export async function renderReader(path: string, services?: FakeServices): Promise<TestApp> {
+  setWindowSize(PHONE_PORTRAIT);
+  const app = await renderApp({
+    services: services ?? (await storeReaderLibrary(createFakeServices())),
+    initialUrl: `/reader/${path}`,
+  });
+  await advanceTime(POOL_FILL_TIME_MS);
+  return app;
+}
+
+/** The page that each visible view has finished drawing, or `null` for a blank one. */
+export function getDrawnPages(): (number | null)[] {
+  const options = { includeHiddenElements: true };
+  return screen
+    .queryAllByTestId("visible-page", options)
+    .map((element) => within(element).getByTestId("page-view", options).props.drawnPage)
+    .sort((first, second) => first - second);
+}
+
+export async function tapPage(zone: "left" | "middle" | "right"): Promise<void> {
+  const x = Dimensions.get("window").width * { left: 0.05, middle: 0.5, right: 0.95 }[zone];
+  act(() => fireGestureHandler(getByGestureTestId("page-tap"), [{ x, y: 300 }]));
+  await advanceTime(0);
+}
+
+export async function swipePage(translationX: number): Promise<void> {
+  const events = [{ translationX: 0 }, { state: State.END, translationX }];
+  act(() => fireGestureHandler(getByGestureTestId("page-pan"), events));
+  await advanceTime(1);
+}
+
+export async function drawStroke(start: Point, end: Point): Promise<void> {
+  const events = [{ state: State.BEGAN, ...start }, start, end, { state: State.END, ...end }];
+  act(() => fireGestureHandler(getByGestureTestId("page-stroke"), events));
+  await advanceTime(0);
+}
