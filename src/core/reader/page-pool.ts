@@ -45,7 +45,7 @@ export function getRequiredPages(scores: Score[], score: Score, { layout, frames
   const [poolSize, pagesPerTurn] = layout === "two-pages" ? [SPREAD_POOL_SIZE, 2] : [POOL_SIZE, 1];
   const firstPage = frames[0].page;
   const nextPages = getAdjacentPages(scores, { score, page: firstPage + frames.length - 1 }, 1, 2);
-  const previousPages = getAdjacentPages(scores, { score, page: firstPage }, -1, pagesPerTurn);
+  const previousPages = getAdjacentPages(scores, { score, page: firstPage }, -1, pagesPerTurn).reverse();
   const waitingPages = [...nextPages.slice(0, pagesPerTurn), ...previousPages, ...nextPages.slice(pagesPerTurn)];
   return {
     visiblePages: frames.map(({ page }) => ({ score, page })),

@@ -4,6 +4,7 @@ import { createFakePdf } from "@test/fakes/fake-pdf-renderer";
 import { createFakeServices } from "@test/fakes/fake-services";
 import { PHONE_LANDSCAPE, storeReaderLibrary, TABLET_LANDSCAPE } from "@test/support/reader-library";
 import {
+  advanceFrames,
   drawStroke,
   getDrawnPages,
   POOL_FILL_TIME_MS,
@@ -33,7 +34,7 @@ describe("page turns", () => {
       await advanceTime(100);
     }
     expect(getPageLabel()).toBe("Page 11 of 27");
-    await advanceTime(500);
+    await advanceFrames(500);
     expect(getDrawnPages()).toEqual([11]);
   });
 
@@ -47,13 +48,13 @@ describe("page turns", () => {
     const services = await storeReaderLibrary(createFakeServices());
     services.pdfRenderer.renderDurationMs = 3000;
     await renderReader("prelude?setId=recital", services);
-    await advanceTime(5000 - POOL_FILL_TIME_MS);
+    await advanceFrames(5000 - POOL_FILL_TIME_MS);
 
     const drawnPages = [];
     for (const zone of [...Array(6).fill("right"), ...Array(6).fill("left")]) {
       await tapPage(zone);
       drawnPages.push(...getDrawnPages());
-      await advanceTime(5000);
+      await advanceFrames(5000);
     }
     expect(drawnPages).toEqual([1, 2, 1, 2, 3, 4, 3, 2, 1, 2, 1, 1]);
   });
@@ -63,7 +64,7 @@ describe("page turns", () => {
     await pressControl("Fullscreen");
     for (let count = 0; count < 100; count++) {
       await tapPage(count % 50 < 25 ? "right" : "left");
-      await advanceTime(300);
+      await advanceFrames(300);
     }
     expect(services.pdfRenderer).toMatchObject({ mountCount: 4, violations: [] });
   });
@@ -71,7 +72,7 @@ describe("page turns", () => {
   test("leaving straight after a turn unmounts no page view in mid-render", async () => {
     const { services } = await renderReader("quartet");
     await tapPage("right");
-    await advanceTime(260);
+    await advanceFrames(400);
     await pressControl("Back");
     await advanceTime(9000);
     expect(screen.queryAllByTestId("page-view", HIDDEN)).toHaveLength(4);
@@ -86,9 +87,9 @@ describe("page turns", () => {
   ])("rotating %s on page 5 keeps the view and lastPage at 5", async (_device, windowSize, expectedPages) => {
     const { stores, services } = await renderReader("quartet");
     fireEvent(screen.getByLabelText("Page"), "valueChange", 5);
-    await advanceTime(POOL_FILL_TIME_MS);
+    await advanceFrames(POOL_FILL_TIME_MS);
     setWindowSize(windowSize);
-    await advanceTime(5000);
+    await advanceFrames(5000);
     expect(getDrawnPages()).toEqual(expectedPages);
     expect(stores.library.getState().scores.get("quartet").lastPage).toBe(5);
     expect(services.pdfRenderer.violations).toEqual([]);
@@ -183,7 +184,7 @@ describe("errors", () => {
 
     services.fileExchange.setNextSelection([{ name: "minuet.pdf", content: createFakePdf({ pageCount: 3 }) }]);
     await pressControl("Replace file");
-    for (let count = 0; count < 6; count++) await advanceTime(500);
+    await advanceFrames(3000);
     expect(getPageLabel()).toBe("Page 1 of 3");
     expect(getDrawnPages()).toEqual([1]);
   });
