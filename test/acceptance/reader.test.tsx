@@ -11,7 +11,7 @@ test("check 9, reader tools: after fullscreen, the mini-bar starts the click and
   expect(services.display.areSystemBarsHidden).toBe(true);
 
   await tapPage("middle");
-  await pressControl("Play");
+  await pressControl("Start metronome");
   await advanceTime(2000);
 
   const [first, second, third] = services.audioDevice.getClickOnsets().map(({ timeMs }) => timeMs);

@@ -56,7 +56,7 @@ export function BookmarkSheet({ session: { score, position }, isOpen, onClose }:
 
   return (
     <>
-      <Sheet isOpen={isOpen} title="Bookmarks" onClose={onClose}>
+      <Sheet isOpen={isOpen && editedBookmark === null} title="Bookmarks" onClose={onClose}>
         {bookmarks.length === 0 ? (
           <Text color="foregroundMedium">Bookmark a repeat, a coda or a hard passage to jump straight to it.</Text>
         ) : (
