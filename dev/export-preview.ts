@@ -4,5 +4,5 @@ import { copyPdfjsFiles } from "./pdfjs-files";
 
 copyPdfjsFiles();
 // Unminified, the export is faster and its stack traces are readable.
-runExpo(["export", PREVIEW_DIRECTORY, "--platform", "web", "--no-minify", "--output-dir", PREVIEW_EXPORT_DIRECTORY]);
+runExpo(["export", "--platform", "web", "--no-minify", "--output-dir", PREVIEW_EXPORT_DIRECTORY, PREVIEW_DIRECTORY]);
 console.log(`Exported the preview to ${PREVIEW_EXPORT_DIRECTORY}`);
