@@ -43,8 +43,9 @@ export function createNativeFileExchange(): FileExchange {
     },
     subscribeToIncomingFiles(listener) {
       function handleUrl(url: string | null): void {
-        if (url !== null && isIncomingFileUrl(url))
+        if (url !== null && isIncomingFileUrl(url)) {
           listener({ uri: url, name: getIncomingFileName(url), byteCount: null });
+        }
       }
       if (!hasReportedInitialUrl) void Linking.getInitialURL().then(handleUrl);
       hasReportedInitialUrl = true;

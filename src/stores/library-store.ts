@@ -14,7 +14,7 @@ import { clearLinkedPreset, createScoreActions, type ScoreActions } from "./libr
 import { createScoreFileActions, type ScoreFileActions } from "./library/score-file-actions";
 import { createSetActions, type SetActions } from "./library/set-actions";
 import type { NoticeStore } from "./notice-store";
-import type { PresetStore } from "./preset-store";
+import type { PresetState } from "./preset-store";
 import { createStoredValue } from "./stored-value";
 
 export interface LibraryState
@@ -34,7 +34,7 @@ export type LibraryStore = StoreApi<LibraryState>;
 interface LibraryStoreDependencies {
   services: Pick<Services, "keyValueStore" | "fileStore" | "fileExchange" | "clock" | "random" | "appLifecycle">;
   notices: NoticeStore;
-  presets: PresetStore;
+  presets: { getState(): Pick<PresetState, "subscribeToDeletions"> };
 }
 
 const EMPTY_CONTENTS: LibraryContents = {

@@ -6,8 +6,8 @@ import { Chip } from "@/components/Chip";
 import { type CategoryField, suggestCategoryNames } from "@/core/library/categories";
 import { SPACING } from "@/theme/metrics";
 
-import { useCategories } from "../scores/useCategories";
 import { type ScoreFormControl, ScoreTextField } from "./ScoreTextField";
+import { useCategories } from "../scores/useCategories";
 
 const MAX_SUGGESTION_COUNT = 8;
 

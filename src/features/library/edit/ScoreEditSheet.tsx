@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { Sheet } from "@/components/Sheet";
 import { useLibraryStore } from "@/stores/store-hooks";
 
-import { FavouriteButton } from "../scores/FavouriteButton";
 import { ScoreForm } from "./ScoreForm";
+import { FavouriteButton } from "../scores/FavouriteButton";
 
 interface ScoreEditSheetProps {
   /** `null` closes the sheet. */

@@ -11,11 +11,11 @@ import type { Score } from "@/core/library/score";
 import { useStores } from "@/stores/store-hooks";
 import { SPACING } from "@/theme/metrics";
 
-import { DeleteScoresDialog } from "../scores/DeleteScoresDialog";
 import { CategoryFields } from "./CategoryFields";
 import { PresetField } from "./PresetField";
 import { ScoreTextField } from "./ScoreTextField";
 import { SetsField } from "./SetsField";
+import { DeleteScoresDialog } from "../scores/DeleteScoresDialog";
 
 interface ScoreFormProps {
   score: Score;

@@ -1,8 +1,8 @@
-import { Portal } from "@gorhom/portal";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/Button";
+import { Overlay } from "@/components/Overlay";
 import { useOverlayRegistration } from "@/components/OverlayProvider";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Text } from "@/components/Text";
@@ -30,7 +30,7 @@ export function ImportProgressDialog(): ReactElement {
   useOverlayRegistration(isOpen, cancelImport);
 
   return (
-    <Portal>
+    <Overlay>
       <View
         aria-modal={isOpen}
         aria-hidden={!isOpen}
@@ -64,7 +64,7 @@ export function ImportProgressDialog(): ReactElement {
           )}
         </View>
       </View>
-    </Portal>
+    </Overlay>
   );
 }
 

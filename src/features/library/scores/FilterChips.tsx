@@ -10,8 +10,8 @@ import { SPACING } from "@/theme/metrics";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
 import { type Choice, ChoiceSheet } from "../ChoiceSheet";
-import { useSortedSets } from "../sets/useSortedSets";
 import { useCategories } from "./useCategories";
+import { useSortedSets } from "../sets/useSortedSets";
 
 function createCategoryChoice({ name, scoreCount }: Category): Choice<string> {
   return { value: name, title: name, detail: formatCount(scoreCount, "score") };

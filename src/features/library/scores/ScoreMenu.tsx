@@ -12,9 +12,9 @@ import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { useLibraryStore, useStores } from "@/stores/store-hooks";
 
+import { DeleteScoresDialog } from "./DeleteScoresDialog";
 import { ScoreEditSheet } from "../edit/ScoreEditSheet";
 import { AddToSetSheet } from "../sets/AddToSetSheet";
-import { DeleteScoresDialog } from "./DeleteScoresDialog";
 
 type MenuStep = "menu" | "edit" | "add-to-set" | "delete";
 

@@ -7,8 +7,8 @@ import { BackHandler } from "react-native";
 import { Button } from "@/components/Button";
 
 import { ActionBar } from "../ActionBar";
-import { AddToSetSheet } from "../sets/AddToSetSheet";
 import { DeleteScoresDialog } from "./DeleteScoresDialog";
+import { AddToSetSheet } from "../sets/AddToSetSheet";
 
 interface SelectionBarProps {
   scoreIds: readonly string[];

@@ -11,8 +11,8 @@ import { useLibraryStore } from "@/stores/store-hooks";
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
 
-import { ScoreThumbnail } from "../scores/ScoreThumbnail";
 import { formatSetSummary } from "./set-summary";
+import { ScoreThumbnail } from "../scores/ScoreThumbnail";
 
 const STACKED_PAGE_COUNT = 3;
 const PAGE_WIDTH = 48;

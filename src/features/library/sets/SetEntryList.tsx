@@ -16,9 +16,9 @@ import { SPACING } from "@/theme/metrics";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
 import { openReader } from "../open-reader";
-import { ScoreMenu } from "../scores/ScoreMenu";
 import { formatSetSummary } from "./set-summary";
 import { SetEntryRow } from "./SetEntryRow";
+import { ScoreMenu } from "../scores/ScoreMenu";
 
 interface SetEntryListProps {
   setId: string;
