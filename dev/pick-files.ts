@@ -1,10 +1,8 @@
 import type { FileChooser, Page } from "@playwright/test";
 import { join } from "node:path";
 
-import { PROJECT_DIRECTORY } from "./preview-files";
-
 export function getSamplePath(fileName: string): string {
-  return join(PROJECT_DIRECTORY, "dev/samples", fileName);
+  return join(__dirname, "samples", fileName);
 }
 
 /** Presses the button that opens the file picker, and chooses `files` there. */
