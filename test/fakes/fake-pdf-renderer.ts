@@ -15,7 +15,7 @@ export function createFakePdf(document: Partial<PdfDocument> & { label?: string 
   return Buffer.from(FAKE_PDF_HEADER + JSON.stringify({ ...defaults, ...document }));
 }
 
-function parseFakePdf(content: Buffer | undefined): PdfDocument | null {
+export function parseFakePdf(content: Buffer | undefined): PdfDocument | null {
   const text = content?.toString() ?? "";
   const isComplete = text.startsWith(FAKE_PDF_HEADER) && text.endsWith("}");
   return isComplete ? JSON.parse(text.slice(FAKE_PDF_HEADER.length)) : null;
