@@ -1,20 +1,12 @@
 import type { BeatAnchor } from "@/core/metronome/beat-position";
 import type { SoundId } from "@/core/metronome/click-sounds";
+import type { PendingChange } from "@/core/metronome/leader-states";
 import type { MetronomeSettings } from "@/core/metronome/metronome-settings";
 import type { ScheduledState } from "@/core/metronome/scheduled-state";
 import type { OutputRoute } from "@/core/settings/settings";
+import type { SyncLink } from "@/services/metronome/playback";
 
 export type MetronomeMode = "solo" | "leader" | "member";
-export type PendingChange = "start" | "settings" | "stop";
-
-/** What the metronome needs from a sync session. */
-export interface SyncLink {
-  role: "leader" | "member";
-  /** Shared clock minus local clock. Read on every audio clock tick; the click follows it. */
-  getClockOffsetMs(): number;
-  /** Receives each state that this device schedules as the leader. */
-  sendState(state: ScheduledState): void;
-}
 
 export interface MetronomeValues {
   /** What the controls show: the latest edit, or the leader's latest state. */

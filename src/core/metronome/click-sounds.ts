@@ -16,3 +16,6 @@ export const SOUND_NAMES: Record<SoundId, string> = {
 /** The bundled WAV files. The count-in has its own, so that it differs from every sound. */
 export const SAMPLE_IDS = [...SOUND_IDS, "count-in"] as const;
 export type SampleId = (typeof SAMPLE_IDS)[number];
+
+/** No click is longer, at any level. */
+export const MAX_CLICK_DURATION_MS = 60;

@@ -18,7 +18,7 @@ function getNextRampStep(segment: Segment): Segment | null {
   if (tempoRamp === null || tempoRamp.endBpm === settings.bpm) return null;
 
   const { endBpm, stepBpm, intervalBars } = tempoRamp;
-  const stepCount = Math.floor((segment.barIndex - planOrigin.barIndex) / intervalBars) + 1;
+  const stepCount = Math.floor(Math.max(0, segment.barIndex - planOrigin.barIndex) / intervalBars) + 1;
   return {
     ...splitSegmentAtBar(segment, planOrigin.barIndex + stepCount * intervalBars),
     settings: { ...settings, bpm: clamp(endBpm, settings.bpm - stepBpm, settings.bpm + stepBpm) },

@@ -18,9 +18,15 @@ export interface ScheduledState extends MetronomeSettings {
   progress?: Progress;
 }
 
+export function getStateSettings(state: ScheduledState): MetronomeSettings {
+  const { bpm, beatsPerBar, beatUnit, subdivision, accents, soundId, practice } = state;
+  return { bpm, beatsPerBar, beatUnit, subdivision, accents, soundId, practice };
+}
+
 /** Replaces every segment at or after `state.startAt`. A `startAt` in the past still defines the grid. */
 export function applyScheduledState(timeline: Timeline, state: ScheduledState): Timeline {
-  const { running, startAt, progress, ...settings } = state;
+  const { running, startAt, progress } = state;
+  const settings = getStateSettings(state);
   const { barIndex, elapsedMs } = progress ?? { barIndex: 0 - settings.practice.countInBars, elapsedMs: 0 };
   const planOrigin = { barIndex: Math.max(0, barIndex), elapsedMs };
   return insertSegment(timeline, { startAt, running, settings, barIndex, beatIndex: 0, elapsedMs, planOrigin });

@@ -91,3 +91,8 @@ export function pruneTimeline(timeline: Timeline, timeMs: number): Timeline {
 export function shiftTimeline(timeline: Timeline, offsetMs: number): Timeline {
   return timeline.map((segment) => ({ ...segment, startAt: segment.startAt + offsetMs }));
 }
+
+/** Returns whether anything plays at or after `timeMs`. */
+export function isRunning(timeline: Timeline, timeMs: number): boolean {
+  return pruneTimeline(timeline, timeMs).some((segment) => segment.running);
+}

@@ -1,0 +1,76 @@
+import { isDeepEqual } from "@/core/shared/is-deep-equal";
+
+import type { AudioClock } from "./audio-clock";
+import type { AudioCategory, AudioDevice, AudioFocus } from "./audio-device";
+
+export type AudioUse = "click" | "preview" | "drone" | "tuner" | "sync";
+
+/** The uses that continue in the background, in the order in which they name the notification. */
+const NOTIFICATION_TITLES: [AudioUse, string][] = [
+  ["sync", "Ensemble sync"],
+  ["click", "Metronome"],
+  ["drone", "Drone"],
+];
+
+/** Applies the platform's audio settings. Calls run one at a time, in order, and reject if the platform refuses. */
+export interface DeviceController {
+  /** Sets the category, focus and notification for `uses`, and resumes the context. */
+  activateDevice(uses: readonly AudioUse[], mixWithOtherApps: boolean): Promise<void>;
+  /** Suspends the context and gives up the session. */
+  deactivateDevice(): Promise<void>;
+  /** Makes the next activation set everything again, since an interruption or a stall undoes it. */
+  invalidateActivation(): void;
+}
+
+export function createDeviceController(audioDevice: AudioDevice, audioClock: AudioClock): DeviceController {
+  let queue = Promise.resolve();
+  let activeCategory: AudioCategory | null = null;
+  let activeFocus: AudioFocus | null = "none";
+  let activeTitle: string | null = null;
+
+  function enqueueTask(task: () => Promise<void>): Promise<void> {
+    // The caller of the previous task handles its failure.
+    queue = queue.then(task, task);
+    return queue;
+  }
+
+  async function applyBackgroundUse(title: string | null, mixWithOtherApps: boolean): Promise<void> {
+    const heldFocus = mixWithOtherApps ? "shared" : "exclusive";
+    const focus = title === null ? "none" : heldFocus;
+    if (focus !== activeFocus) audioDevice.setFocus(focus);
+    activeFocus = focus;
+    if (title !== activeTitle) await audioDevice.setNotification(title);
+    activeTitle = title;
+  }
+
+  async function applyCategory(category: AudioCategory): Promise<void> {
+    if (isDeepEqual(category, activeCategory)) return;
+    // After a stall the context still reports that it runs, and would ignore `resume`.
+    if (!audioClock.isRunning()) await audioDevice.getGraph().suspend();
+    await audioDevice.activateSession(category);
+    await audioClock.startClock();
+    audioClock.resetMapping();
+    activeCategory = category;
+  }
+
+  return {
+    activateDevice: (uses, mixWithOtherApps) =>
+      enqueueTask(async () => {
+        const title = NOTIFICATION_TITLES.find(([use]) => uses.includes(use))?.[1] ?? null;
+        await applyBackgroundUse(title, mixWithOtherApps);
+        if (uses.length > 0 || activeCategory?.isRecording) {
+          await applyCategory({ isRecording: uses.includes("tuner"), mixWithOtherApps });
+        }
+      }),
+    deactivateDevice: () =>
+      enqueueTask(async () => {
+        activeCategory = null;
+        await audioClock.stopClock();
+        await audioDevice.deactivateSession();
+      }),
+    invalidateActivation() {
+      activeCategory = null;
+      activeFocus = null;
+    },
+  };
+}
