@@ -1,0 +1,52 @@
+import type { AnalysisFormat } from "./analysis-format";
+import { createHighPassFilter, createLowPassFilter } from "./biquad-filter";
+import { createDifferenceFunction } from "./difference-function";
+import { findPeriodCandidates } from "./period-candidates";
+import { refinePeriod } from "./period-refinement";
+import { findBestCandidate, selectPeriod } from "./period-selection";
+
+/** Removes DC offset, rumble and most mains hum. A bass note is found from its harmonics. */
+const HIGH_PASS_HZ = 100;
+/** Removes hiss and bow noise. The slope is gentle, so C8 loses only 9 dB. */
+const LOW_PASS_HZ = 2500;
+const MIN_CONFIDENCE = 0.8;
+
+export interface PitchEstimate {
+  frequencyHz: number;
+  /** 1 minus the aperiodicity, from 0.8 to 1. */
+  confidence: number;
+}
+
+export interface PitchDetector {
+  /** Filters `hop` in place and appends it to the analysis window. */
+  addHop(hop: Float32Array): void;
+  /** Returns `null` if the window has no clear pitch. `heldFrequencyHz` is the note that is already sounding. */
+  estimatePitch(heldFrequencyHz: number | null): PitchEstimate | null;
+}
+
+/** YIN (de Cheveigné and Kawahara, 2002), arranged for an engine without a JIT. */
+export function createPitchDetector(format: AnalysisFormat): PitchDetector {
+  const { sampleRateHz, hopLength, windowLength } = format;
+  const filters = [createHighPassFilter(HIGH_PASS_HZ, sampleRateHz), createLowPassFilter(LOW_PASS_HZ, sampleRateHz)];
+  // The window, and before it room for the longest lag.
+  const samples = new Float32Array(2 * windowLength);
+  const updateDifferences = createDifferenceFunction(format);
+  let differences = updateDifferences(samples);
+
+  return {
+    addHop(hop) {
+      for (const applyFilter of filters) applyFilter(hop);
+      samples.copyWithin(0, hopLength);
+      samples.set(hop, samples.length - hopLength);
+      differences = updateDifferences(samples);
+    },
+    estimatePitch(heldFrequencyHz) {
+      const candidates = findPeriodCandidates(differences, format);
+      const best = findBestCandidate(candidates);
+      const confidence = 1 - (best?.aperiodicity ?? 1);
+      if (!best || confidence < MIN_CONFIDENCE) return null;
+      const period = selectPeriod(candidates, best, heldFrequencyHz && sampleRateHz / heldFrequencyHz);
+      return { frequencyHz: sampleRateHz / refinePeriod(samples, period, format), confidence };
+    },
+  };
+}
