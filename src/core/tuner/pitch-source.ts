@@ -19,7 +19,7 @@ export interface PitchSourceInputs {
   getClickTimesMs: ClickTimeQuery;
 }
 
-export type InputKind = "silence" | "sound" | "click";
+export type InputKind = "quiet" | "sound" | "click";
 
 export interface PitchFrame {
   /** When the last sample of the hop was captured. */
@@ -53,8 +53,9 @@ export function createPitchSource(sampleRateHz: number, inputs: PitchSourceInput
     const gate = getClickGateState(inputs.getClickTimesMs, timeMs, level.isSustained);
     if (level.isOnset && gate === "open") tracker.reset();
 
-    const input = gate === "closed" ? "click" : level.isSilent || !hasResidual ? "silence" : "sound";
-    const note = tracker.addEstimate(input === "sound" ? detector.estimatePitch(tracker.getHeldFrequencyHz()) : null);
+    const input = gate === "closed" ? "click" : level.isQuiet ? "quiet" : "sound";
+    const isReadable = gate !== "closed" && hasResidual && !level.isSilent;
+    const note = tracker.addEstimate(isReadable ? detector.estimatePitch(tracker.getHeldFrequencyHz()) : null);
     const recentReading = timeMs - lastReadingTimeMs <= MAX_CARRY_MS ? lastReading : null;
     if (note === null) return { timeMs, input, reading: gate === "open" ? null : recentReading };
 

@@ -4,7 +4,6 @@ import type { TrackedNote } from "./detection/note-tracker";
 import { convertMidiToPitch, convertPitchToMidi, getCents, getFrequencyHz, getNearestMidi, type Pitch } from "./pitch";
 
 export const MAX_CENTS = 50;
-export const IN_TUNE_CENTS = 5;
 /** A pitch halfway between two notes keeps its name until it is this far past the midpoint. */
 const NOTE_HYSTERESIS_CENTS = 8;
 

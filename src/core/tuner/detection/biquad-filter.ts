@@ -27,12 +27,20 @@ function createBiquad(frequencyRatio: number, quality: number, getNumerator: (co
 
 /** Second-order Butterworth. */
 export function createLowPassFilter(cutoffHz: number, sampleRateHz: number): Filter {
-  return createBiquad(cutoffHz / sampleRateHz, Math.SQRT1_2, (cosine) => [(1 - cosine) / 2, 1 - cosine, (1 - cosine) / 2]);
+  return createBiquad(cutoffHz / sampleRateHz, Math.SQRT1_2, (cosine) => [
+    (1 - cosine) / 2,
+    1 - cosine,
+    (1 - cosine) / 2,
+  ]);
 }
 
 /** Second-order Butterworth. */
 export function createHighPassFilter(cutoffHz: number, sampleRateHz: number): Filter {
-  return createBiquad(cutoffHz / sampleRateHz, Math.SQRT1_2, (cosine) => [(1 + cosine) / 2, -1 - cosine, (1 + cosine) / 2]);
+  return createBiquad(cutoffHz / sampleRateHz, Math.SQRT1_2, (cosine) => [
+    (1 + cosine) / 2,
+    -1 - cosine,
+    (1 + cosine) / 2,
+  ]);
 }
 
 export function createNotchFilter(centerHz: number, bandwidthHz: number, sampleRateHz: number): Filter {

@@ -1,7 +1,6 @@
-import { MAX_CLICK_DURATION_MS } from "@/core/metronome/click-sounds";
-
 import { HOP_DURATION_MS, WINDOW_HOP_COUNT } from "./analysis-format";
 
+const MAX_CLICK_DURATION_MS = 40;
 /** The phone reports neither its output nor its input latency. Together they reach about this. */
 const MAX_UNREPORTED_LATENCY_MS = 190;
 const GATE_DURATION_MS = MAX_UNREPORTED_LATENCY_MS + MAX_CLICK_DURATION_MS + WINDOW_HOP_COUNT * HOP_DURATION_MS;
@@ -22,7 +21,11 @@ export type ClickGateState =
   | "closed";
 
 /** `timeMs` is the end of the analysis window, and `isSustained` comes from the level meter. */
-export function getClickGateState(getClickTimesMs: ClickTimeQuery, timeMs: number, isSustained: boolean): ClickGateState {
+export function getClickGateState(
+  getClickTimesMs: ClickTimeQuery,
+  timeMs: number,
+  isSustained: boolean,
+): ClickGateState {
   const clickTimesMs = getClickTimesMs(timeMs - GATE_DURATION_MS, timeMs + GATE_LEAD_MS);
   if (clickTimesMs.length === 0) return "open";
   const areClicksMerged = clickTimesMs.some(

@@ -4,6 +4,8 @@ import { convertMsToHopCount, WINDOW_HOP_COUNT } from "./analysis-format";
 const HISTORY_HOP_COUNT = convertMsToHopCount(340);
 /** -70 dBFS. */
 const SILENCE_RMS = 3e-4;
+/** -50 dBFS, above the noise of an ordinary room. */
+const QUIET_RMS = 3e-3;
 /** 6 dB above the whole preceding window. A period of B0 is longer than a hop, so adjacent hops vary by more. */
 const ONSET_RATIO = 2;
 /** 12 dB. A note falls by less within the history, and a click by far more. */
@@ -11,6 +13,7 @@ const SUSTAIN_RATIO = 4;
 
 export interface InputLevel {
   isSilent: boolean;
+  isQuiet: boolean;
   /** The newest hop starts a louder sound. */
   isOnset: boolean;
   /** No recent sound was much louder than any part of the analysis window. */
@@ -33,6 +36,6 @@ export function createLevelMeter(): (hop: Float32Array) => InputLevel {
     history.shift();
     history.push(rms);
     const isSustained = SUSTAIN_RATIO * Math.min(...history.slice(-WINDOW_HOP_COUNT)) >= Math.max(...history);
-    return { isSilent: rms < SILENCE_RMS, isOnset, isSustained };
+    return { isSilent: rms < SILENCE_RMS, isQuiet: rms < QUIET_RMS, isOnset, isSustained };
   };
 }

@@ -36,7 +36,12 @@ export function refinePeriod(samples: Float32Array, period: number, format: Anal
   createLowPassFilter(cutoffHz, sampleRateHz)(filtered);
 
   const getDifference = (lagOffset: number): number =>
-    sumSquaredDifferences(filtered, filtered.length - windowLength, lag + lagOffset, Math.max(lagStep, decimationFactor));
+    sumSquaredDifferences(
+      filtered,
+      filtered.length - windowLength,
+      lag + lagOffset,
+      Math.max(lagStep, decimationFactor),
+    );
   const { offset } = interpolateMinimum(getDifference(-lagStep), getDifference(0), getDifference(lagStep));
   return Math.abs(offset) <= MAX_OFFSET ? (lag + offset * lagStep) / periodCount : period;
 }

@@ -39,7 +39,9 @@ export function selectPeriod(
   heldPeriod: number | null,
 ): number {
   const held =
-    heldPeriod === null ? undefined : candidates.find(({ period }) => Math.abs(period / heldPeriod - 1) < SAME_PERIOD_RATIO);
+    heldPeriod === null
+      ? undefined
+      : candidates.find(({ period }) => Math.abs(period / heldPeriod - 1) < SAME_PERIOD_RATIO);
 
   function isAcceptable(candidate: PeriodCandidate): boolean {
     if (candidate === held) return isWithinTolerance(candidate, best, HELD_NOTE_TOLERANCE);

@@ -1,0 +1,120 @@
+import { createTaskQueue } from "@/core/shared/task-queue";
+
+import type { Services } from "../services";
+import type { AudioLease, AudioSession } from "./audio-session";
+import { createPitchRecording, type PitchRecording, type PitchRecordingOptions } from "./pitch-recording";
+
+/** A device change needs one restart. This many failures within the window will not be fixed by another. */
+const MAX_FAILURE_COUNT = 3;
+const FAILURE_WINDOW_MS = 15_000;
+/** Starting the recorder changes the route itself, which must not restart it. */
+const ROUTE_SETTLING_MS = 1000;
+
+export type CaptureStatus =
+  | "off"
+  /** The system's dialog is open, or was closed without an answer. */
+  | "needs-permission"
+  | "denied"
+  | "listening"
+  /** A call or another app has the audio. */
+  | "busy"
+  | "failed";
+
+export interface PitchCapture {
+  /** The first activation asks for permission. Later ones only check it, because Android's dialog would loop. */
+  setActive(isActive: boolean): void;
+  /** Starts again at the user's request, and asks for permission if it is missing. */
+  retry(): void;
+}
+
+interface PitchCaptureOptions extends Pick<PitchRecordingOptions, "inputs" | "onFrame"> {
+  services: Pick<Services, "microphone" | "clock">;
+  audioSession: AudioSession;
+  onStatusChange(status: CaptureStatus): void;
+}
+
+/** Keeps the microphone running while active, and restarts it after whatever stops it. */
+export function createPitchCapture(options: PitchCaptureOptions): PitchCapture {
+  const { services, audioSession, inputs, onFrame, onStatusChange } = options;
+  const { microphone, clock } = services;
+  const enqueueTask = createTaskQueue();
+  let isActive = false;
+  let permissionStatus: "unrequested" | "needs-permission" | "denied" = "unrequested";
+  let lease: AudioLease | null = null;
+  let recording: PitchRecording | null = null;
+  let startTimeMs = 0;
+  let failureTimesMs: number[] = [];
+
+  async function obtainPermission(): Promise<boolean> {
+    if (await microphone.hasPermission()) return true;
+    if (permissionStatus === "unrequested") {
+      onStatusChange("needs-permission");
+      const result = await microphone.requestPermission();
+      permissionStatus = result === "denied" ? "denied" : "needs-permission";
+      if (result === "granted") return true;
+    }
+    return false;
+  }
+
+  async function stopRecording(): Promise<void> {
+    if (recording === null) return;
+    recording.close();
+    recording = null;
+    await microphone.stop();
+    audioSession.resetClockMapping();
+  }
+
+  async function startRecording(): Promise<CaptureStatus> {
+    if (!isActive) return "off";
+    if (!(await obtainPermission())) return permissionStatus === "denied" ? "denied" : "needs-permission";
+    // The user may have left while the dialog was open.
+    if (!isActive) return "off";
+    lease ??= audioSession.acquireLease("tuner");
+    await lease.ready;
+    recording = createPitchRecording({ clock, inputs, onFrame, onFailure: handleFailure });
+    await microphone.start(recording);
+    audioSession.resetClockMapping();
+    startTimeMs = clock.getMonotonicTimeMs();
+    return "listening";
+  }
+
+  /** Stops the recorder, and then enters the status that `getNextStatus` resolves to. */
+  function enqueueTransition(getNextStatus: () => Promise<CaptureStatus>): void {
+    void enqueueTask(async () => {
+      await stopRecording();
+      const status = await getNextStatus().catch((): CaptureStatus => "failed");
+      if (status !== "listening") {
+        await stopRecording();
+        lease?.release();
+        lease = null;
+      }
+      onStatusChange(status);
+    });
+  }
+
+  function handleFailure(): void {
+    const timeMs = clock.getMonotonicTimeMs();
+    failureTimesMs = [...failureTimesMs.filter((earlierMs) => timeMs - earlierMs < FAILURE_WINDOW_MS), timeMs];
+    enqueueTransition(failureTimesMs.length < MAX_FAILURE_COUNT ? startRecording : async () => "failed");
+  }
+
+  audioSession.subscribe((event) => {
+    const isRouteSettled = recording !== null && clock.getMonotonicTimeMs() - startTimeMs > ROUTE_SETTLING_MS;
+    if (event === "interruption-began" && recording !== null) enqueueTransition(async () => "busy");
+    if (event === "interruption-ended" && isActive) enqueueTransition(startRecording);
+    if (event === "route-changed" && isRouteSettled) enqueueTransition(startRecording);
+  });
+
+  return {
+    setActive(shouldBeActive) {
+      if (shouldBeActive === isActive) return;
+      isActive = shouldBeActive;
+      enqueueTransition(startRecording);
+    },
+    retry() {
+      permissionStatus = "unrequested";
+      failureTimesMs = [];
+      enqueueTransition(startRecording);
+    },
+  };
+}
