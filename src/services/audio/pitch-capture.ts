@@ -1,7 +1,8 @@
+import type { Unsubscribe } from "@/core/shared/emitter";
 import { createTaskQueue } from "@/core/shared/task-queue";
 
 import type { Services } from "../services";
-import type { AudioLease, AudioSession } from "./audio-session";
+import type { AudioLease, AudioSession, AudioSessionEvent } from "./audio-session";
 import { createPitchRecording, type PitchRecording, type PitchRecordingOptions } from "./pitch-recording";
 
 /** A device change needs one restart. This many failures within the window will not be fixed by another. */
@@ -39,6 +40,7 @@ export function createPitchCapture(options: PitchCaptureOptions): PitchCapture {
   const { microphone, clock } = services;
   const enqueueTask = createTaskQueue();
   let isActive = false;
+  let unsubscribeFromSession: Unsubscribe | undefined;
   let permissionStatus: "unrequested" | "needs-permission" | "denied" = "unrequested";
   let lease: AudioLease | null = null;
   let recording: PitchRecording | null = null;
@@ -98,17 +100,19 @@ export function createPitchCapture(options: PitchCaptureOptions): PitchCapture {
     enqueueTransition(failureTimesMs.length < MAX_FAILURE_COUNT ? startRecording : async () => "failed");
   }
 
-  audioSession.subscribe((event) => {
+  function handleSessionEvent(event: AudioSessionEvent): void {
     const isRouteSettled = recording !== null && clock.getMonotonicTimeMs() - startTimeMs > ROUTE_SETTLING_MS;
     if (event === "interruption-began" && recording !== null) enqueueTransition(async () => "busy");
-    if (event === "interruption-ended" && isActive) enqueueTransition(startRecording);
+    if (event === "interruption-ended") enqueueTransition(startRecording);
     if (event === "route-changed" && isRouteSettled) enqueueTransition(startRecording);
-  });
+  }
 
   return {
     setActive(shouldBeActive) {
       if (shouldBeActive === isActive) return;
       isActive = shouldBeActive;
+      if (isActive) unsubscribeFromSession = audioSession.subscribe(handleSessionEvent);
+      else unsubscribeFromSession?.();
       enqueueTransition(startRecording);
     },
     retry() {

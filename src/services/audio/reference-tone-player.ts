@@ -1,6 +1,6 @@
 import { renderReferenceTone } from "@/core/tuner/reference-tone";
 
-import type { AudioLease, AudioSession, AudioSessionEvent } from "./audio-session";
+import type { AudioSession, AudioSessionEvent } from "./audio-session";
 
 const STOPPING_EVENTS: readonly AudioSessionEvent[] = ["interruption-began", "stop-requested", "output-disconnected"];
 
@@ -15,34 +15,39 @@ interface ReferenceTonePlayerOptions {
   onStopNeeded(reason: "interrupted" | "failed"): void;
 }
 
-export function createReferenceTonePlayer({
-  audioSession,
-  onStopNeeded,
-}: ReferenceTonePlayerOptions): ReferenceTonePlayer {
-  let tone: { frequencyHz: number; lease: AudioLease; stopLoop?: () => void } | null = null;
-
-  async function startTone(frequencyHz: number): Promise<void> {
-    const lease = audioSession.acquireLease("drone");
-    tone = { frequencyHz, lease };
-    const isReady = await lease.ready;
-    if (tone?.lease !== lease) return;
-    if (isReady) tone.stopLoop = audioSession.playLoop(renderReferenceTone(frequencyHz, audioSession.getSampleRate()));
-    else onStopNeeded("failed");
-  }
-
-  audioSession.subscribe((event) => {
-    if (tone !== null && STOPPING_EVENTS.includes(event)) onStopNeeded("interrupted");
+/** Returns the function that stops the tone, whether or not it has begun to sound. */
+function startTone(frequencyHz: number, { audioSession, onStopNeeded }: ReferenceTonePlayerOptions): () => void {
+  const lease = audioSession.acquireLease("drone");
+  const unsubscribe = audioSession.subscribe((event) => {
+    if (STOPPING_EVENTS.includes(event)) onStopNeeded("interrupted");
   });
+  let stopLoop: (() => void) | undefined;
+  let isStopped = false;
+
+  void lease.ready.then((isReady) => {
+    if (isStopped) return;
+    if (isReady) stopLoop = audioSession.playLoop(renderReferenceTone(frequencyHz, audioSession.getSampleRate()));
+    else onStopNeeded("failed");
+  });
+
+  return () => {
+    isStopped = true;
+    unsubscribe();
+    stopLoop?.();
+    lease.release();
+  };
+}
+
+export function createReferenceTonePlayer(options: ReferenceTonePlayerOptions): ReferenceTonePlayer {
+  let tone: { frequencyHz: number; stop(): void } | null = null;
 
   return {
     setFrequency(frequencyHz) {
       if (frequencyHz === (tone?.frequencyHz ?? null)) return;
       const previousTone = tone;
-      tone = null;
-      // The new lease comes first, so that the audio clock keeps running through a change of note.
-      if (frequencyHz !== null) void startTone(frequencyHz);
-      previousTone?.stopLoop?.();
-      previousTone?.lease.release();
+      // The new tone takes its lease first, so that the audio clock keeps running through a change of note.
+      tone = frequencyHz === null ? null : { frequencyHz, stop: startTone(frequencyHz, options) };
+      previousTone?.stop();
     },
   };
 }
