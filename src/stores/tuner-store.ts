@@ -37,7 +37,6 @@ export interface TunerState {
   retryMicrophone(): void;
   /** A drone that is on moves to the locked string. */
   toggleStringLock(stringIndex: number): void;
-  resetStrings(): void;
   setReferenceToneOn(isOn: boolean): void;
 }
 
@@ -101,7 +100,6 @@ export function createTunerStore(dependencies: TunerStoreDependencies): TunerSto
       const referenceToneMidi = getStringMidis(setup.instrument)[stringIndex];
       if (isReferenceToneOn && referenceToneMidi !== undefined) updatePreferences({ referenceToneMidi });
     },
-    resetStrings: () => set(RESET_STRINGS),
     setReferenceToneOn: (isReferenceToneOn) => set({ isReferenceToneOn }),
   }));
 

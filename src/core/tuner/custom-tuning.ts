@@ -22,11 +22,13 @@ const tuningFormSchema = z.object({
 
 export const customTuningSchema = tuningFormSchema.extend({ id: z.string().min(1) });
 
-export type TuningForm = z.infer<typeof tuningFormSchema>;
+type TuningFormValues = z.infer<typeof tuningFormSchema>;
 export type CustomTuning = z.infer<typeof customTuningSchema>;
 
 /** A name must differ from those of `otherTunings` in more than letter case and accents. */
-export function createTuningFormSchema(otherTunings: readonly CustomTuning[]): z.ZodType<TuningForm, TuningForm> {
+export function createTuningFormSchema(
+  otherTunings: readonly CustomTuning[],
+): z.ZodType<TuningFormValues, TuningFormValues> {
   const usedNames = new Set(otherTunings.map(({ name }) => foldText(name)));
   return tuningFormSchema.refine(({ name }) => !usedNames.has(foldText(name)), {
     path: ["name"],

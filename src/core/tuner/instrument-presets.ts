@@ -3,6 +3,8 @@ import type { Note, Pitch } from "./pitch";
 export interface InstrumentPreset {
   id: string;
   name: string;
+  /** Stands in for the list of strings. */
+  description?: string;
   /** In the order in which they lie on the instrument. Empty for a chromatic preset. */
   strings: readonly Pitch[];
   /** Written minus sounding pitch. */
@@ -13,17 +15,28 @@ export interface InstrumentPreset {
 
 export interface InstrumentGroup {
   name: string;
-  presets: readonly (InstrumentPreset & { examples?: string })[];
+  presets: readonly InstrumentPreset[];
 }
 
 function parseStrings(...names: `${Note}${number}`[]): Pitch[] {
   return names.map((name) => ({ note: name.slice(0, -1) as Note, octave: Number(name.slice(-1)) }));
 }
 
-export const CHROMATIC_PRESET: InstrumentPreset = { id: "chromatic", name: "Chromatic", strings: [] };
+export const CHROMATIC_PRESET: InstrumentPreset = {
+  id: "chromatic",
+  name: "Chromatic",
+  description: "Every note, at concert pitch",
+  strings: [],
+};
+
+export const STANDARD_GUITAR_PRESET: InstrumentPreset = {
+  id: "guitar",
+  name: "Guitar · Standard",
+  strings: parseStrings("E2", "A2", "D3", "G3", "B3", "E4"),
+};
 
 const GUITAR_PRESETS = [
-  { id: "guitar", name: "Guitar · Standard", strings: parseStrings("E2", "A2", "D3", "G3", "B3", "E4") },
+  STANDARD_GUITAR_PRESET,
   { id: "guitar-drop-d", name: "Guitar · Drop D", strings: parseStrings("D2", "A2", "D3", "G3", "B3", "E4") },
   {
     id: "guitar-half-step-down",
@@ -53,14 +66,19 @@ const FOLK_PRESETS = [
 ];
 
 const TRANSPOSING_PRESETS = [
-  { id: "b-flat", name: "B♭ instrument", transpositionSemitones: 2, examples: "Clarinet, trumpet, soprano saxophone" },
-  { id: "e-flat", name: "E♭ instrument", transpositionSemitones: 9, examples: "Alto saxophone, tenor horn" },
-  { id: "f", name: "F instrument", transpositionSemitones: 7, examples: "French horn, cor anglais" },
-  { id: "a", name: "A instrument", transpositionSemitones: 3, examples: "Clarinet in A, oboe d'amore" },
+  {
+    id: "b-flat",
+    name: "B♭ instrument",
+    transpositionSemitones: 2,
+    description: "Clarinet, trumpet, soprano saxophone",
+  },
+  { id: "e-flat", name: "E♭ instrument", transpositionSemitones: 9, description: "Alto saxophone, tenor horn" },
+  { id: "f", name: "F instrument", transpositionSemitones: 7, description: "French horn, cor anglais" },
+  { id: "a", name: "A instrument", transpositionSemitones: 3, description: "Clarinet in A, oboe d'amore" },
 ].map((preset) => ({ ...preset, strings: [] }));
 
 export const INSTRUMENT_GROUPS: readonly InstrumentGroup[] = [
-  { name: "Any instrument", presets: [{ ...CHROMATIC_PRESET, examples: "Every note, at concert pitch" }] },
+  { name: "Any instrument", presets: [CHROMATIC_PRESET] },
   { name: "Guitar and bass", presets: GUITAR_PRESETS },
   { name: "Bowed strings", presets: BOWED_PRESETS },
   { name: "Ukulele, mandolin and banjo", presets: FOLK_PRESETS },

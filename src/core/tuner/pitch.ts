@@ -42,3 +42,9 @@ export function getCents(frequencyHz: number, targetHz: number): number {
 export function getNearestMidi(frequencyHz: number, referenceA4: number): number {
   return A4_MIDI + Math.round(getCents(frequencyHz, referenceA4) / CENTS_PER_SEMITONE);
 }
+
+/** Moves a note that is less than an octave outside B0 to C8 into that range. */
+export function foldIntoRange(midi: number): number {
+  if (midi < MIN_MIDI) return midi + SEMITONES_PER_OCTAVE;
+  return midi > MAX_MIDI ? midi - SEMITONES_PER_OCTAVE : midi;
+}

@@ -6,8 +6,8 @@ import {
   type PitchSourceInputs,
 } from "@/core/tuner/pitch-source";
 
-import type { Clock } from "../system/clock";
 import type { MicrophoneListener } from "./microphone";
+import type { Clock } from "../system/clock";
 
 /** Blocks queue up during a JavaScript stall. Analysing them would prolong it, to show a note that is over. */
 const MAX_BLOCK_AGE_MS = 300;
