@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from "react";
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { ActivityIndicator, PixelRatio, StyleSheet, View } from "react-native";
 
 import { A4_ASPECT_RATIO } from "@/core/reader/pdf-document";
 import type { InspectionRequest } from "@/services/library/pdf-inspector";
@@ -20,9 +20,15 @@ const PAGE_WIDTH = Math.round(PAGE_HEIGHT * A4_ASPECT_RATIO);
 export function InspectionViews(): ReactElement {
   const colors = useColors();
   const request = useImportStore((state) => state.inspectionRequest);
+  const isImporting = useImportStore((state) => state.progress !== null);
   const { views, postponeUnmount } = useRetainedPageViews(request === null ? [] : [request]);
   return (
-    <View aria-hidden collapsable={false} style={[styles.frame, { backgroundColor: colors.backgroundControl }]}>
+    <View
+      aria-hidden
+      collapsable={false}
+      style={[styles.frame, { backgroundColor: colors.backgroundControl, borderColor: colors.divider }]}
+    >
+      <ActivityIndicator animating={isImporting} color={colors.foregroundMedium} />
       {views.map(({ item, isHidden }) => (
         <InspectionView key={item.key} request={item} isHidden={isHidden} onLoad={() => postponeUnmount(item.key)} />
       ))}
@@ -58,6 +64,13 @@ function InspectionView({ request, isHidden, onLoad }: InspectionViewProps): Rea
 }
 
 const styles = StyleSheet.create({
-  frame: { width: PAGE_WIDTH, height: PAGE_HEIGHT, borderRadius: RADII.small, overflow: "hidden" },
+  frame: {
+    width: PAGE_WIDTH,
+    height: PAGE_HEIGHT,
+    justifyContent: "center",
+    borderWidth: 1,
+    borderRadius: RADII.small,
+    overflow: "hidden",
+  },
   hiddenView: { opacity: 0 },
 });

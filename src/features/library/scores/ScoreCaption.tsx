@@ -11,7 +11,7 @@ export function ScoreCaption({ score }: { score: Score }): ReactElement {
   const isFileMissing = useLibraryStore((state) => state.missingFileScoreIds.has(score.id));
   return (
     <View style={styles.caption}>
-      <Text variant="bodyMedium" numberOfLines={2}>
+      <Text testID="score-title" variant="bodyMedium" numberOfLines={2}>
         {score.title}
       </Text>
       <View style={styles.details}>

@@ -36,7 +36,6 @@ export const ScoreItem = memo(function ScoreItem(props: ScoreItemProps): ReactEl
   return (
     <View style={isRow ? styles.row : styles.card}>
       <Touchable
-        testID="score-item"
         role={isSelecting ? "checkbox" : "button"}
         aria-checked={isSelected}
         style={isRow ? styles.rowContent : styles.cardContent}
@@ -89,7 +88,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.full,
     borderWidth: 1.5,
     borderColor: colors.foregroundLow,
-    backgroundColor: colors.background,
   },
   checkedCheckbox: { borderColor: colors.primary, backgroundColor: colors.primary },
   cardCheckbox: { position: "absolute", top: 20, right: 20 },

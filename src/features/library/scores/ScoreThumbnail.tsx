@@ -50,7 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 6,
     borderWidth: 1,
     borderColor: colors.divider,
-    backgroundColor: colors.backgroundElevated,
+    backgroundColor: colors.backgroundControl,
   },
   missingPage: { backgroundColor: colors.warningBackground },
 }));

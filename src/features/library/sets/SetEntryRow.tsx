@@ -32,7 +32,6 @@ export function SetEntryRow({ score, index, onPress, onOpenMenu, onMove }: SetEn
   return (
     <View style={styles.row}>
       <Touchable
-        testID="set-entry"
         style={styles.content}
         accessibilityActions={MOVE_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => onMove(nativeEvent.actionName === "moveUp" ? index - 1 : index + 1)}
