@@ -3,6 +3,8 @@ import type { Clock } from "@/services/system/clock";
 
 export interface FakeSocketFactory extends SocketFactory {
   openedSocketCount: number;
+  /** The reference time at which this device last received a frame. */
+  lastFrameTimeMs: number;
   /** Sends later connections to a server. Without one, each connection is refused. */
   connectTo(server: SocketFactory): void;
 }
@@ -13,12 +15,19 @@ export function createFakeSocketFactory(referenceClock: Clock): FakeSocketFactor
   };
   const socketFactory: FakeSocketFactory = {
     openedSocketCount: 0,
+    lastFrameTimeMs: 0,
     connectTo(newServer) {
       server = newServer;
     },
     openSocket(listeners) {
       socketFactory.openedSocketCount += 1;
-      return server.openSocket(listeners);
+      return server.openSocket({
+        ...listeners,
+        onMessage(text) {
+          socketFactory.lastFrameTimeMs = referenceClock.getMonotonicTimeMs();
+          listeners.onMessage(text);
+        },
+      });
     },
   };
   return socketFactory;

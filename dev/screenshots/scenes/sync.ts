@@ -1,13 +1,11 @@
 import type { Page } from "@playwright/test";
 
+import { pressButton, startClick, submitJoinCode } from "@test/browser/sync-pages";
+
 import type { Scene } from "../scene";
 
 const LEADER_PATH = "/sync?syncPeers=members";
 const MEMBER_PATH = "/sync?syncPeers=leader";
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 function waitForText(page: Page, text: string): Promise<void> {
   return page.getByText(text).first().waitFor();
@@ -19,9 +17,7 @@ async function hostSession(page: Page, expectedText = "You are the leader"): Pro
 }
 
 async function joinSession(page: Page, expectedText = "Following the leader", code = "K7M4QX"): Promise<void> {
-  await pressButton(page, "Join session");
-  await page.getByRole("textbox", { name: "Join code" }).fill(code);
-  await pressButton(page, "Join");
+  await submitJoinCode(page, code);
   await waitForText(page, expectedText);
 }
 
@@ -44,8 +40,7 @@ export const scenes: Scene[] = [
     path: LEADER_PATH,
     async prepare(page) {
       await hostSession(page);
-      await pressButton(page, "Open metronome");
-      await pressButton(page, "Play");
+      await startClick(page);
       await page.getByRole("tab", { name: "Sync" }).click();
     },
   },
