@@ -17,16 +17,10 @@ export const presetSchema = metronomeSettingsSchema.safeExtend({ id: z.string().
 
 export type MetronomePreset = z.infer<typeof presetSchema>;
 
-export interface PresetForm {
-  name: string;
-}
-
 /** A name must differ from those of `otherPresets` in more than letter case and accents. */
-export function createPresetFormSchema(otherPresets: readonly MetronomePreset[]): z.ZodType<PresetForm, PresetForm> {
+export function createPresetNameSchema(otherPresets: readonly MetronomePreset[]): z.ZodType<string> {
   const usedNames = new Set(otherPresets.map(({ name }) => foldText(name)));
-  return z.object({
-    name: presetNameSchema.refine((name) => !usedNames.has(foldText(name)), "Another preset has this name"),
-  });
+  return presetNameSchema.refine((name) => !usedNames.has(foldText(name)), "Another preset has this name");
 }
 
 export function matchesPreset(settings: MetronomeSettings, preset: MetronomePreset): boolean {

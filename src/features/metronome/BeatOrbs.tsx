@@ -1,9 +1,62 @@
-import type { ReactNode } from "react";
+import { useIsFocused } from "expo-router";
+import { type ReactElement, useMemo } from "react";
+import Animated, { useAnimatedStyle, useReducedMotion } from "react-native-reanimated";
+import { useShallow } from "zustand/react/shallow";
+
+import { type Accent, CLICKS_PER_BEAT } from "@/core/metronome/metronome-settings";
+import { useMetronomeStore, useSettingsStore } from "@/stores/store-hooks";
+import { useWindowLayout } from "@/theme/useWindowLayout";
+
+import { BeatCue } from "./BeatCue";
+import { BeatOrb } from "./BeatOrb";
+import { getOrbLayout } from "./orb-layout";
+import { selectIsBeatCountPending, selectShownAccents, selectShownSettings } from "./selectors";
+import { useBeatPosition } from "./useBeatPosition";
+import { useMeasuredSize } from "./useMeasuredSize";
+
+const NEXT_ACCENTS: Record<Accent, Accent> = { accent: "normal", normal: "mute", mute: "accent" };
+const MUTED_BAR_OPACITY = 0.15;
 
 interface BeatOrbsProps {
+  /** Exceeded only where 44 pt touch targets need more rows. The width is the parent's. */
   height: number;
 }
 
-export function BeatOrbs(_props: BeatOrbsProps): ReactNode {
-  return null;
+/** One orb per beat. Pressing an orb changes its accent. Render it inside a screen. */
+export function BeatOrbs({ height }: BeatOrbsProps): ReactElement {
+  const accents = useMetronomeStore(useShallow(selectShownAccents));
+  const subdivision = useMetronomeStore((state) => selectShownSettings(state).subdivision);
+  const isReadOnly = useMetronomeStore((state) => state.isLocked || selectIsBeatCountPending(state));
+  const updateSettings = useMetronomeStore((state) => state.updateSettings);
+  const orbStyle = useSettingsStore((state) => state.settings.orbStyle);
+  const cueStyle = useReducedMotion() ? "fade" : orbStyle;
+  const position = useBeatPosition(useIsFocused());
+  const windowLayout = useWindowLayout();
+  const [{ width }, handleLayout] = useMeasuredSize({ width: windowLayout.width - 2 * windowLayout.gutter, height });
+  // A new layout restarts every animated style that reads it.
+  const layout = useMemo(() => getOrbLayout(accents, { width, height }), [accents, width, height]);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: position.get()?.isMutedBar ? MUTED_BAR_OPACITY : 1 }));
+
+  function cycleAccent(beatIndex: number): void {
+    updateSettings({ accents: accents.map((accent, index) => (index === beatIndex ? NEXT_ACCENTS[accent] : accent)) });
+  }
+
+  return (
+    <Animated.View style={[{ alignSelf: "stretch", height: layout.height }, animatedStyle]} onLayout={handleLayout}>
+      <BeatCue cueStyle={cueStyle} layout={layout} position={position} isForDownbeat />
+      <BeatCue cueStyle={cueStyle} layout={layout} position={position} isForDownbeat={false} />
+      {layout.orbs.map((orb, beatIndex) => (
+        <BeatOrb
+          key={beatIndex}
+          beatIndex={beatIndex}
+          orb={orb}
+          layout={layout}
+          clicksPerBeat={CLICKS_PER_BEAT[subdivision]}
+          position={position}
+          disabled={isReadOnly}
+          onPress={() => cycleAccent(beatIndex)}
+        />
+      ))}
+    </Animated.View>
+  );
 }

@@ -1,0 +1,1 @@
+export { FullscreenBeatScreen as default } from "@/features/metronome/FullscreenBeatScreen";

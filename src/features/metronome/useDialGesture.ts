@@ -1,0 +1,51 @@
+import { useMemo } from "react";
+import { Gesture, type PanGesture } from "react-native-gesture-handler";
+
+import { useServices } from "@/services/services-context";
+import type { Haptics } from "@/services/system/system-services";
+import type { MetronomeStore } from "@/stores/metronome-store";
+import { useStores } from "@/stores/store-hooks";
+
+import { advanceDialDrag, type DialDrag, type DialPoint } from "./dial-rotation";
+
+/** Below the distance at which a scroll view takes the touch. */
+const ACTIVATION_DISTANCE = 3;
+
+function createDialGesture(dialSize: number, metronome: MetronomeStore, haptics: Haptics): PanGesture {
+  const { adjustBpm, setDragging } = metronome.getState();
+  let drag: DialDrag = { point: { x: 0, y: 0 }, remainderDegrees: 0 };
+
+  function getDialPoint({ x, y }: DialPoint): DialPoint {
+    return { x: x - dialSize / 2, y: y - dialSize / 2 };
+  }
+
+  function beginDrag(touch: DialPoint): void {
+    drag = { point: getDialPoint(touch), remainderDegrees: 0 };
+    setDragging(true);
+  }
+
+  function continueDrag(touch: DialPoint): void {
+    const result = advanceDialDrag(drag, getDialPoint(touch));
+    drag = result.drag;
+    if (result.detentCount === 0) return;
+    const previousBpm = metronome.getState().displayedBpm;
+    adjustBpm(result.detentCount);
+    if (metronome.getState().displayedBpm !== previousBpm) haptics.playEffect("selection");
+  }
+
+  return Gesture.Pan()
+    .withTestId("tempo-dial")
+    .runOnJS(true)
+    .maxPointers(1)
+    .minDistance(ACTIVATION_DISTANCE)
+    .onBegin(beginDrag)
+    .onUpdate(continueDrag)
+    .onFinalize(() => setDragging(false));
+}
+
+/** Turns rotation around a square view of `dialSize` into tempo steps, each with a haptic detent. */
+export function useDialGesture(dialSize: number, isEnabled: boolean): PanGesture {
+  const { metronome } = useStores();
+  const { haptics } = useServices();
+  return useMemo(() => createDialGesture(dialSize, metronome, haptics).enabled(isEnabled), [dialSize, metronome, haptics, isEnabled]);
+}
