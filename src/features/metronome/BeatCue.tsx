@@ -35,7 +35,11 @@ export function BeatCue({ cueStyle, layout, position, isForDownbeat }: BeatCuePr
       testID={isForDownbeat ? "downbeat-cue" : "beat-cue"}
       style={[styles.cue, { left: -size / 2, top: -size / 2, width: size, height: size }, animatedStyle]}
     >
-      <CueShape cueStyle={cueStyle} orbDiameter={layout.maxDiameter} color={isForDownbeat ? colors.primary : colors.foregroundHigh} />
+      <CueShape
+        cueStyle={cueStyle}
+        orbDiameter={layout.maxDiameter}
+        color={isForDownbeat ? colors.primary : colors.foregroundHigh}
+      />
     </Animated.View>
   );
 }

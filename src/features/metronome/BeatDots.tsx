@@ -34,7 +34,14 @@ export function BeatDots(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  dots: { flexShrink: 1, maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", alignItems: "center", rowGap: SPACING.xxs },
+  dots: {
+    flexShrink: 1,
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    rowGap: SPACING.xxs,
+  },
   cell: { alignItems: "center" },
   dot: { width: "56%", aspectRatio: 1, borderRadius: RADII.full, backgroundColor: colors.outline },
   accentedDot: { width: "78%" },

@@ -26,7 +26,15 @@ interface BeatOrbProps {
   onPress(): void;
 }
 
-export function BeatOrb({ beatIndex, orb, layout, clicksPerBeat, position, disabled, onPress }: BeatOrbProps): ReactElement {
+export function BeatOrb({
+  beatIndex,
+  orb,
+  layout,
+  clicksPerBeat,
+  position,
+  disabled,
+  onPress,
+}: BeatOrbProps): ReactElement {
   const styles = useStyles();
   const { x, y, diameter, accent } = orb;
   const { cell, maxDiameter } = layout;
@@ -34,7 +42,11 @@ export function BeatOrb({ beatIndex, orb, layout, clicksPerBeat, position, disab
   const isDownbeat = beatIndex === 0;
   const fontSize = Math.max(12, Math.round(0.36 * diameter));
   const numberStyle = { fontFamily: FONTS.monoSemibold, fontSize, lineHeight: 1.3 * fontSize };
-  const outlineStyle = { accent: isDownbeat ? styles.downbeatOutline : styles.accentOutline, normal: null, mute: styles.muteOutline }[accent];
+  const outlineStyle = {
+    accent: isDownbeat ? styles.downbeatOutline : styles.accentOutline,
+    normal: null,
+    mute: styles.muteOutline,
+  }[accent];
 
   return (
     // Not a Touchable, which would dim the orbs that a member has to read.
@@ -43,13 +55,22 @@ export function BeatOrb({ beatIndex, orb, layout, clicksPerBeat, position, disab
       aria-label={`Beat ${beatNumber}, ${ACCENT_NAMES[accent]}`}
       accessibilityHint="Switches between accented, normal and muted"
       disabled={disabled}
-      style={({ pressed }) => [styles.cell, cell, { left: x - cell.width / 2, top: y - cell.height / 2 }, pressed && styles.pressedCell]}
+      style={({ pressed }) => [
+        styles.cell,
+        cell,
+        { left: x - cell.width / 2, top: y - cell.height / 2 },
+        pressed && styles.pressedCell,
+      ]}
       onPress={onPress}
     >
       <View style={[styles.orb, { width: diameter, height: diameter }, accent !== "mute" && styles.filledOrb]}>
         {isDownbeat && <BarProgressDisc position={position} />}
         <View style={[styles.fill, outlineStyle]} />
-        <Text allowFontScaling={false} color={accent === "accent" ? "foregroundHigh" : "foregroundLow"} style={numberStyle}>
+        <Text
+          allowFontScaling={false}
+          color={accent === "accent" ? "foregroundHigh" : "foregroundLow"}
+          style={numberStyle}
+        >
           {beatNumber}
         </Text>
         <BeatLight testID={`orb-light-${beatNumber}`} beatIndex={beatIndex} accent={accent} position={position}>

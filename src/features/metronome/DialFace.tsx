@@ -55,7 +55,14 @@ const DialPointer = memo(function DialPointer({ color }: { color: string }): Rea
   return (
     <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
       {Array.from({ length: TRAIL_TICK_COUNT }, (_, index) => (
-        <Tick key={index} detentIndex={-1 - index} length={6} width={1.6} color={color} opacity={1 - index / TRAIL_TICK_COUNT} />
+        <Tick
+          key={index}
+          detentIndex={-1 - index}
+          length={6}
+          width={1.6}
+          color={color}
+          opacity={1 - index / TRAIL_TICK_COUNT}
+        />
       ))}
       <Tick detentIndex={0} length={12} width={4} color={color} />
     </Svg>

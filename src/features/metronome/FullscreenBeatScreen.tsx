@@ -36,10 +36,23 @@ export function FullscreenBeatScreen(): ReactElement {
       {!isMotionReduced && <ScreenFlashLayer position={position} />}
       <SafeAreaView style={[styles.content, { paddingHorizontal: gutter }]}>
         <View style={styles.header}>
-          <Text variant="heading" role="heading" isTabular numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.title}>
+          <Text
+            variant="heading"
+            role="heading"
+            isTabular
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.title}
+          >
             {bpm} BPM · {meter}
           </Text>
-          <IconButton icon={Minimize} label="Exit full screen" color="foregroundHigh" backgroundColor="backgroundControl" onPress={navigateBack} />
+          <IconButton
+            icon={Minimize}
+            label="Exit full screen"
+            color="foregroundHigh"
+            backgroundColor="backgroundControl"
+            onPress={navigateBack}
+          />
         </View>
         <View style={[styles.body, isLow && styles.lowBody]}>
           <BeatCounter position={position} />

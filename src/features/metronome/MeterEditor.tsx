@@ -10,7 +10,6 @@ import { findGrouping, getGroupingAccents, getGroupings } from "@/core/metronome
 import { formatMeter } from "@/core/metronome/labels";
 import { BEAT_UNITS, MAX_BEATS_PER_BAR, MIN_BEATS_PER_BAR } from "@/core/metronome/metronome-settings";
 import { useMetronomeStore } from "@/stores/store-hooks";
-import { SPACING } from "@/theme/metrics";
 
 import { StepperRow } from "./StepperRow";
 
@@ -38,7 +37,15 @@ export function MeterEditor(): ReactElement {
       <View style={styles.chips}>
         {COMMON_METERS.map((meter) => {
           const label = formatMeter(meter);
-          return <Chip key={label} label={label} isSelected={label === formatMeter(settings)} style={styles.meterChip} onPress={() => updateSettings(meter)} />;
+          return (
+            <Chip
+              key={label}
+              label={label}
+              isSelected={label === formatMeter(settings)}
+              style={styles.meterChip}
+              onPress={() => updateSettings(meter)}
+            />
+          );
         })}
       </View>
       <RowGroup>
@@ -52,7 +59,12 @@ export function MeterEditor(): ReactElement {
         />
       </RowGroup>
       <Section title="Beat unit">
-        <SegmentedControl label="Beat unit" options={BEAT_UNIT_OPTIONS} value={settings.beatUnit} onChange={(beatUnit) => updateSettings({ beatUnit })} />
+        <SegmentedControl
+          label="Beat unit"
+          options={BEAT_UNIT_OPTIONS}
+          value={settings.beatUnit}
+          onChange={(beatUnit) => updateSettings({ beatUnit })}
+        />
       </Section>
       <Section title="Grouping" footnote="Accents the first beat of each group. For any other pattern, tap the orbs.">
         <View style={styles.chips}>

@@ -90,7 +90,11 @@ function PresetRow({ onOpenSheet }: LayoutProps): ReactElement {
 /** Scrolls only when sixteen beats or large text do not fit. */
 function ScrollingColumn({ gutter, children }: { gutter: number; children: ReactNode }): ReactElement {
   return (
-    <ScrollView style={styles.flexible} contentContainerStyle={[styles.scrollContent, { paddingHorizontal: gutter }]} alwaysBounceVertical={false}>
+    <ScrollView
+      style={styles.flexible}
+      contentContainerStyle={[styles.scrollContent, { paddingHorizontal: gutter }]}
+      alwaysBounceVertical={false}
+    >
       {children}
     </ScrollView>
   );

@@ -26,7 +26,9 @@ export function MetronomeScreen(): ReactElement {
   const actions = (
     <>
       {!isLocked && width >= STATUS_PILL_MIN_WIDTH && <SyncStatusPill />}
-      {!isLocked && !hasPresetRow && <IconButton icon={ListMusic} label="Presets" onPress={() => setSheetName("presets")} />}
+      {!isLocked && !hasPresetRow && (
+        <IconButton icon={ListMusic} label="Presets" onPress={() => setSheetName("presets")} />
+      )}
       <IconButton icon={Maximize} label="Full-screen beat" onPress={() => router.navigate("/beat")} />
     </>
   );

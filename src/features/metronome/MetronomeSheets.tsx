@@ -41,7 +41,12 @@ export function MetronomeSheets({ sheetName, onChangeSheet }: SheetSelection): R
       <Sheet isOpen={sheetName === "practice"} title="Practice" onClose={closeSheet}>
         <PracticeEditor />
       </Sheet>
-      <SoundSheet isOpen={sheetName === "sound"} selectedId={soundId} onSelect={(selectedId) => updateSettings({ soundId: selectedId })} onClose={closeSheet} />
+      <SoundSheet
+        isOpen={sheetName === "sound"}
+        selectedId={soundId}
+        onSelect={(selectedId) => updateSettings({ soundId: selectedId })}
+        onClose={closeSheet}
+      />
       <PresetSheets sheetName={sheetName} onChangeSheet={onChangeSheet} />
     </>
   );

@@ -36,12 +36,22 @@ function FloatingToolbar(): ReactElement {
   const alertText = useMetronomeStore(selectAlertText);
   return (
     <View style={styles.card}>
-      <Touchable aria-label={`Open metronome, ${bpm} BPM, ${alertText ?? rhythm}`} style={styles.summary} onPress={() => router.navigate("/")}>
+      <Touchable
+        aria-label={`Open metronome, ${bpm} BPM, ${alertText ?? rhythm}`}
+        style={styles.summary}
+        onPress={() => router.navigate("/")}
+      >
         <BeatDots />
         <Text variant="bodyStrong" isTabular maxFontSizeMultiplier={1.4} style={styles.unshrinkable}>
           {bpm} BPM
         </Text>
-        <Text variant="caption" color={alertText ? "warning" : "foregroundMedium"} numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.details}>
+        <Text
+          variant="caption"
+          color={alertText ? "warning" : "foregroundMedium"}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          style={styles.details}
+        >
           {alertText ?? rhythm}
         </Text>
       </Touchable>
@@ -92,14 +102,37 @@ function ToolbarPlayButton(props: Omit<IconButtonProps, "icon" | "label">): Reac
   const togglePlayback = useMetronomeStore((state) => state.togglePlayback);
   const label = running ? "Stop metronome" : "Start metronome";
   if (isLocked) {
-    return <IconButton {...props} icon={Lock} label={label} color="foregroundHigh" backgroundColor="backgroundControl" disabled />;
+    return (
+      <IconButton
+        {...props}
+        icon={Lock}
+        label={label}
+        color="foregroundHigh"
+        backgroundColor="backgroundControl"
+        disabled
+      />
+    );
   }
   return <IconButton {...props} icon={running ? Square : Play} label={label} isIconFilled onPress={togglePlayback} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { height: 56, flexDirection: "row", alignItems: "center", paddingRight: 6, borderRadius: RADII.card, backgroundColor: colors.backgroundElevated },
-  summary: { flex: 1, alignSelf: "stretch", flexDirection: "row", alignItems: "center", gap: SPACING.xs, paddingLeft: SPACING.sm },
+  card: {
+    height: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: 6,
+    borderRadius: RADII.card,
+    backgroundColor: colors.backgroundElevated,
+  },
+  summary: {
+    flex: 1,
+    alignSelf: "stretch",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    paddingLeft: SPACING.sm,
+  },
   unshrinkable: { flexShrink: 0 },
   details: { flex: 1, minWidth: 72 },
   row: { flex: 1, flexDirection: "row", alignItems: "center" },

@@ -31,7 +31,13 @@ function getBeamPath(y: number, noteCount: number): string {
 }
 
 /** Draws note values, which the bundled fonts lack. */
-export function NoteGlyph({ noteValue, noteCount = 1, isDotted, height, color = "foregroundMedium" }: NoteGlyphProps): ReactElement {
+export function NoteGlyph({
+  noteValue,
+  noteCount = 1,
+  isDotted,
+  height,
+  color = "foregroundMedium",
+}: NoteGlyphProps): ReactElement {
   const ink = useColors()[color];
   const beamYs = Array.from({ length: Math.max(0, Math.log2(noteValue) - 2) }, (_, index) => 1 + index * BEAM_SPACING);
   const hasFlagOrDot = isDotted || (noteCount === 1 && beamYs.length > 0);
@@ -41,7 +47,14 @@ export function NoteGlyph({ noteValue, noteCount = 1, isDotted, height, color = 
     <Svg aria-hidden width={(width * height) / GLYPH_HEIGHT} height={height} viewBox={`0 0 ${width} ${GLYPH_HEIGHT}`}>
       {Array.from({ length: noteCount }, (_, noteIndex) => (
         <G key={noteIndex} transform={`translate(${noteIndex * NOTE_SPACING} 0)`} stroke={ink} strokeWidth={1.3}>
-          <Ellipse cx={HEAD_X} cy={HEAD_Y} rx={3.3} ry={2.2} fill={noteValue === 2 ? "none" : ink} transform={`rotate(-24 ${HEAD_X} ${HEAD_Y})`} />
+          <Ellipse
+            cx={HEAD_X}
+            cy={HEAD_Y}
+            rx={3.3}
+            ry={2.2}
+            fill={noteValue === 2 ? "none" : ink}
+            transform={`rotate(-24 ${HEAD_X} ${HEAD_Y})`}
+          />
           <Path d={`M${STEM_X} 1V${HEAD_Y - 1}`} />
         </G>
       ))}

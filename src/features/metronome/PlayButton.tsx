@@ -20,8 +20,18 @@ export function PlayButton({ style }: Pick<TouchableProps, "style">): ReactEleme
   const togglePlayback = useMetronomeStore((state) => state.togglePlayback);
   const backgroundColor = isLocked ? colors.backgroundControl : colors.primary;
   return (
-    <Touchable aria-label={action} disabled={isLocked} style={[styles.button, { backgroundColor }, style]} onPress={togglePlayback}>
-      <Icon icon={action === "Play" ? Play : Square} size={action === "Stop now" ? 20 : 28} color={isLocked ? "foregroundHigh" : "background"} isFilled />
+    <Touchable
+      aria-label={action}
+      disabled={isLocked}
+      style={[styles.button, { backgroundColor }, style]}
+      onPress={togglePlayback}
+    >
+      <Icon
+        icon={action === "Play" ? Play : Square}
+        size={action === "Stop now" ? 20 : 28}
+        color={isLocked ? "foregroundHigh" : "background"}
+        isFilled
+      />
       {action === "Stop now" && !isLocked && (
         <Text variant="bodyStrong" color="background" maxFontSizeMultiplier={1.2}>
           {action}

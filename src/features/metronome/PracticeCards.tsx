@@ -7,7 +7,14 @@ import type { ReactElement } from "react";
 import { RowGroup } from "@/components/RowGroup";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SwitchRow } from "@/components/SwitchRow";
-import { MAX_COUNT_IN_BARS, MAX_CYCLE_BARS, MAX_RAMP_INTERVAL_BARS, MAX_RAMP_STEP_BPM, MAX_STOP_COUNT, type PracticePlan } from "@/core/metronome/practice-plan";
+import {
+  MAX_COUNT_IN_BARS,
+  MAX_CYCLE_BARS,
+  MAX_RAMP_INTERVAL_BARS,
+  MAX_RAMP_STEP_BPM,
+  MAX_STOP_COUNT,
+  type PracticePlan,
+} from "@/core/metronome/practice-plan";
 import { clampBpm, MAX_BPM, MIN_BPM } from "@/core/metronome/tempo";
 import { useMetronomeStore, useStores } from "@/stores/store-hooks";
 
@@ -20,7 +27,9 @@ const STOP_UNIT_OPTIONS = [
 ] as const;
 
 /** Returns one field of the practice plan and its setter. */
-function usePracticeField<Key extends keyof PracticePlan>(key: Key): [PracticePlan[Key], (value: PracticePlan[Key]) => void] {
+function usePracticeField<Key extends keyof PracticePlan>(
+  key: Key,
+): [PracticePlan[Key], (value: PracticePlan[Key]) => void] {
   const practice = useMetronomeStore((state) => state.settings.practice);
   const updateSettings = useMetronomeStore((state) => state.updateSettings);
   return [practice[key], (value) => updateSettings({ practice: { ...practice, [key]: value } })];
@@ -30,8 +39,23 @@ export function CountInCard(): ReactElement {
   const [barCount, setBarCount] = usePracticeField("countInBars");
   return (
     <RowGroup>
-      <SwitchRow icon={ListOrdered} title="Count-in" description="Leads you in with its own sound" isOn={barCount > 0} onChange={(isOn) => setBarCount(isOn ? 1 : 0)} />
-      {barCount > 0 && <StepperRow title="Bars" label="count-in bars" value={barCount} minimum={1} maximum={MAX_COUNT_IN_BARS} onChange={setBarCount} />}
+      <SwitchRow
+        icon={ListOrdered}
+        title="Count-in"
+        description="Leads you in with its own sound"
+        isOn={barCount > 0}
+        onChange={(isOn) => setBarCount(isOn ? 1 : 0)}
+      />
+      {barCount > 0 && (
+        <StepperRow
+          title="Bars"
+          label="count-in bars"
+          value={barCount}
+          minimum={1}
+          maximum={MAX_COUNT_IN_BARS}
+          onChange={setBarCount}
+        />
+      )}
     </RowGroup>
   );
 }
@@ -44,12 +68,48 @@ export function TempoRampCard(): ReactElement {
   const bpmRange = { minimum: MIN_BPM, maximum: MAX_BPM };
   return (
     <RowGroup>
-      <SwitchRow icon={TrendingUp} title="Speed trainer" description="Changes the tempo step by step" isOn={ramp !== null} onChange={(isOn) => setRamp(isOn ? defaultRamp : null)} />
+      <SwitchRow
+        icon={TrendingUp}
+        title="Speed trainer"
+        description="Changes the tempo step by step"
+        isOn={ramp !== null}
+        onChange={(isOn) => setRamp(isOn ? defaultRamp : null)}
+      />
       {ramp && [
-        <StepperRow key="start" title="From BPM" label="starting tempo" value={startBpm} {...bpmRange} onChange={(bpm) => updateSettings({ bpm })} />,
-        <StepperRow key="end" title="To BPM" label="target tempo" value={ramp.endBpm} {...bpmRange} onChange={(endBpm) => setRamp({ ...ramp, endBpm })} />,
-        <StepperRow key="step" title="BPM per step" label="BPM per step" value={ramp.stepBpm} minimum={1} maximum={MAX_RAMP_STEP_BPM} onChange={(stepBpm) => setRamp({ ...ramp, stepBpm })} />,
-        <StepperRow key="interval" title="Bars per step" label="bars per step" value={ramp.intervalBars} minimum={1} maximum={MAX_RAMP_INTERVAL_BARS} onChange={(intervalBars) => setRamp({ ...ramp, intervalBars })} />,
+        <StepperRow
+          key="start"
+          title="From BPM"
+          label="starting tempo"
+          value={startBpm}
+          {...bpmRange}
+          onChange={(bpm) => updateSettings({ bpm })}
+        />,
+        <StepperRow
+          key="end"
+          title="To BPM"
+          label="target tempo"
+          value={ramp.endBpm}
+          {...bpmRange}
+          onChange={(endBpm) => setRamp({ ...ramp, endBpm })}
+        />,
+        <StepperRow
+          key="step"
+          title="BPM per step"
+          label="BPM per step"
+          value={ramp.stepBpm}
+          minimum={1}
+          maximum={MAX_RAMP_STEP_BPM}
+          onChange={(stepBpm) => setRamp({ ...ramp, stepBpm })}
+        />,
+        <StepperRow
+          key="interval"
+          title="Bars per step"
+          label="bars per step"
+          value={ramp.intervalBars}
+          minimum={1}
+          maximum={MAX_RAMP_INTERVAL_BARS}
+          onChange={(intervalBars) => setRamp({ ...ramp, intervalBars })}
+        />,
       ]}
     </RowGroup>
   );
@@ -60,10 +120,30 @@ export function MutedBarCycleCard(): ReactElement {
   const barRange = { minimum: 1, maximum: MAX_CYCLE_BARS };
   return (
     <RowGroup>
-      <SwitchRow icon={EarOff} title="Silent bars" description="Drops out while you keep time" isOn={cycle !== null} onChange={(isOn) => setCycle(isOn ? { audibleBars: 3, mutedBars: 1 } : null)} />
+      <SwitchRow
+        icon={EarOff}
+        title="Silent bars"
+        description="Drops out while you keep time"
+        isOn={cycle !== null}
+        onChange={(isOn) => setCycle(isOn ? { audibleBars: 3, mutedBars: 1 } : null)}
+      />
       {cycle && [
-        <StepperRow key="audible" title="Bars on" label="bars on" value={cycle.audibleBars} {...barRange} onChange={(audibleBars) => setCycle({ ...cycle, audibleBars })} />,
-        <StepperRow key="muted" title="Bars off" label="bars off" value={cycle.mutedBars} {...barRange} onChange={(mutedBars) => setCycle({ ...cycle, mutedBars })} />,
+        <StepperRow
+          key="audible"
+          title="Bars on"
+          label="bars on"
+          value={cycle.audibleBars}
+          {...barRange}
+          onChange={(audibleBars) => setCycle({ ...cycle, audibleBars })}
+        />,
+        <StepperRow
+          key="muted"
+          title="Bars off"
+          label="bars off"
+          value={cycle.mutedBars}
+          {...barRange}
+          onChange={(mutedBars) => setCycle({ ...cycle, mutedBars })}
+        />,
       ]}
     </RowGroup>
   );
@@ -73,10 +153,30 @@ export function StopConditionCard(): ReactElement {
   const [condition, setCondition] = usePracticeField("stopCondition");
   return (
     <RowGroup>
-      <SwitchRow icon={Timer} title="Stop after" description="A number of bars or minutes" isOn={condition !== null} onChange={(isOn) => setCondition(isOn ? { unit: "bars", count: 16 } : null)} />
+      <SwitchRow
+        icon={Timer}
+        title="Stop after"
+        description="A number of bars or minutes"
+        isOn={condition !== null}
+        onChange={(isOn) => setCondition(isOn ? { unit: "bars", count: 16 } : null)}
+      />
       {condition && [
-        <SegmentedControl key="unit" label="Stop after" options={STOP_UNIT_OPTIONS} value={condition.unit} onChange={(unit) => setCondition({ ...condition, unit })} />,
-        <StepperRow key="count" title={`Number of ${condition.unit}`} label={`${condition.unit} to play`} value={condition.count} minimum={1} maximum={MAX_STOP_COUNT} onChange={(count) => setCondition({ ...condition, count })} />,
+        <SegmentedControl
+          key="unit"
+          label="Stop after"
+          options={STOP_UNIT_OPTIONS}
+          value={condition.unit}
+          onChange={(unit) => setCondition({ ...condition, unit })}
+        />,
+        <StepperRow
+          key="count"
+          title={`Number of ${condition.unit}`}
+          label={`${condition.unit} to play`}
+          value={condition.count}
+          minimum={1}
+          maximum={MAX_STOP_COUNT}
+          onChange={(count) => setCondition({ ...condition, count })}
+        />,
       ]}
     </RowGroup>
   );

@@ -38,7 +38,13 @@ export function PresetActions({ preset, onClose }: PresetActionsProps): ReactEle
     <>
       <Sheet isOpen={preset !== null && step === "menu"} title={preset?.name ?? ""} onClose={closeActions}>
         <RowGroup>
-          <Row icon={RefreshCw} title="Update to current settings" description={currentDetails} trailing={null} onPress={() => runAction(updatePreset)} />
+          <Row
+            icon={RefreshCw}
+            title="Update to current settings"
+            description={currentDetails}
+            trailing={null}
+            onPress={() => runAction(updatePreset)}
+          />
           <Row icon={Pencil} title="Rename" trailing={null} onPress={() => setStep("rename")} />
           <Row icon={Trash} title="Delete" isDestructive trailing={null} onPress={() => setStep("delete")} />
         </RowGroup>

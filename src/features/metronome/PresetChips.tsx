@@ -26,7 +26,12 @@ export function PresetChips({ onOpenSheet }: { onOpenSheet(name: SheetName): voi
       <Text variant="caption" color="foregroundLow" maxFontSizeMultiplier={1.2} style={styles.modifiedMark}>
         {isModified && "Edited"}
       </Text>
-      <Chip icon={BookmarkPlus} label="Save preset" style={styles.saveChip} onPress={() => onOpenSheet(isModified ? "preset-changes" : "new-preset")} />
+      <Chip
+        icon={BookmarkPlus}
+        label="Save preset"
+        style={styles.saveChip}
+        onPress={() => onOpenSheet(isModified ? "preset-changes" : "new-preset")}
+      />
     </View>
   );
 }

@@ -35,13 +35,24 @@ export function PresetList({ onLoad }: { onLoad?(): void }): ReactElement {
 
   if (presets.length === 0 && hasFailed) {
     return (
-      <EmptyState icon={TriangleAlert} isError title="Your presets couldn't be read" description="Nothing has been deleted.">
+      <EmptyState
+        icon={TriangleAlert}
+        isError
+        title="Your presets couldn't be read"
+        description="Nothing has been deleted."
+      >
         <Button label="Try again" onPress={loadPresets} />
       </EmptyState>
     );
   }
   if (presets.length === 0) {
-    return <EmptyState icon={ListMusic} title="No presets yet" description="Save a tempo, time signature and practice plan, and bring them back with one tap." />;
+    return (
+      <EmptyState
+        icon={ListMusic}
+        title="No presets yet"
+        description="Save a tempo, time signature and practice plan, and bring them back with one tap."
+      />
+    );
   }
   return (
     <>
@@ -61,7 +72,12 @@ export function PresetList({ onLoad }: { onLoad?(): void }): ReactElement {
                 style={styles.option}
                 onPress={() => selectPreset(preset.id)}
               />
-              <IconButton icon={Ellipsis} label={`Options for ${preset.name}`} disabled={isLocked} onPress={() => setManagedPreset(preset)} />
+              <IconButton
+                icon={Ellipsis}
+                label={`Options for ${preset.name}`}
+                disabled={isLocked}
+                onPress={() => setManagedPreset(preset)}
+              />
             </View>
           );
         })}

@@ -35,13 +35,27 @@ export function PresetSheets({ sheetName, onChangeSheet }: SheetSelection): Reac
     <>
       <Sheet isOpen={sheetName === "presets"} title="Presets" onClose={closeSheet}>
         <PresetList onLoad={closeSheet} />
-        <Button icon={BookmarkPlus} label="Save current settings" onPress={() => onChangeSheet(isModified ? "preset-changes" : "new-preset")} />
+        <Button
+          icon={BookmarkPlus}
+          label="Save current settings"
+          onPress={() => onChangeSheet(isModified ? "preset-changes" : "new-preset")}
+        />
       </Sheet>
       <Sheet isOpen={sheetName === "preset-changes"} title="Save preset" onClose={closeSheet}>
         {preset && (
           <RowGroup>
-            <Row icon={RefreshCw} title={`Update “${preset.name}”`} trailing={null} onPress={() => closeWhenSaved(updatePreset(preset))} />
-            <Row icon={BookmarkPlus} title="Save as a new preset" trailing={null} onPress={() => onChangeSheet("new-preset")} />
+            <Row
+              icon={RefreshCw}
+              title={`Update “${preset.name}”`}
+              trailing={null}
+              onPress={() => closeWhenSaved(updatePreset(preset))}
+            />
+            <Row
+              icon={BookmarkPlus}
+              title="Save as a new preset"
+              trailing={null}
+              onPress={() => onChangeSheet("new-preset")}
+            />
             <Row icon={Undo2} title="Undo my changes" trailing={null} onPress={() => revertChanges(preset)} />
           </RowGroup>
         )}

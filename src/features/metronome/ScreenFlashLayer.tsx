@@ -25,12 +25,19 @@ export function ScreenFlashLayer({ position }: { position: SharedBeatPosition })
       brightness.set(latestFlash === null || current === null ? 0 : getFlashBrightness(latestFlash, timeMs));
     },
   );
-  const downbeatStyle = useAnimatedStyle(() => ({ opacity: flash.get()?.isDownbeat ? DOWNBEAT_OPACITY * brightness.get() : 0 }));
-  const beatStyle = useAnimatedStyle(() => ({ opacity: flash.get()?.isDownbeat ? 0 : BEAT_OPACITY * brightness.get() }));
+  const downbeatStyle = useAnimatedStyle(() => ({
+    opacity: flash.get()?.isDownbeat ? DOWNBEAT_OPACITY * brightness.get() : 0,
+  }));
+  const beatStyle = useAnimatedStyle(() => ({
+    opacity: flash.get()?.isDownbeat ? 0 : BEAT_OPACITY * brightness.get(),
+  }));
 
   return (
     <>
-      <Animated.View testID="downbeat-flash" style={[StyleSheet.absoluteFill, { backgroundColor: colors.primary }, downbeatStyle]} />
+      <Animated.View
+        testID="downbeat-flash"
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.primary }, downbeatStyle]}
+      />
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.foregroundHigh }, beatStyle]} />
     </>
   );

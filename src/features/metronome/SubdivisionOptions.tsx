@@ -35,7 +35,12 @@ export function SubdivisionOptions({ onDone }: { onDone(): void }): ReactElement
             description={`${formatCount(clickCount, "click")} a beat`}
             leading={
               <View style={styles.glyph}>
-                <NoteGlyph noteValue={settings.beatUnit * WRITTEN_DIVISIONS[subdivision]} noteCount={clickCount} height={28} color="foregroundHigh" />
+                <NoteGlyph
+                  noteValue={settings.beatUnit * WRITTEN_DIVISIONS[subdivision]}
+                  noteCount={clickCount}
+                  height={28}
+                  color="foregroundHigh"
+                />
               </View>
             }
             isSelected={subdivision === settings.subdivision}

@@ -34,7 +34,13 @@ export function SummaryBar({ items }: { items: SummaryItem[] }): ReactElement {
             <Text variant="label" color="foregroundLow" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {label}
             </Text>
-            <Text variant={isCompact ? "bodyStrong" : "title"} isTabular numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.4}>
+            <Text
+              variant={isCompact ? "bodyStrong" : "title"}
+              isTabular
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.4}
+            >
               {value}
             </Text>
           </Cell>

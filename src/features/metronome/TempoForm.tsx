@@ -44,13 +44,19 @@ export function TempoForm({ onDone }: { onDone(): void }): ReactElement {
 
   return (
     <>
-      {isCompoundMeter(settings) && <SegmentedControl label="Note value" options={UNIT_OPTIONS} value={unit} onChange={setUnit} />}
+      {isCompoundMeter(settings) && (
+        <SegmentedControl label="Note value" options={UNIT_OPTIONS} value={unit} onChange={setUnit} />
+      )}
       <TextField
         label={`Beats per minute, ${convertToUnit(MIN_BPM)} to ${convertToUnit(MAX_BPM)}`}
         value={text}
         placeholder={String(convertToUnit(bpm))}
         errorMessage={hasSubmitted && !isEmpty && typedBpm === null ? "Enter a number, such as 120" : undefined}
-        trailing={<View style={styles.unit}><NoteGlyph noteValue={isDotted ? 4 : settings.beatUnit} isDotted={isDotted} height={28} /></View>}
+        trailing={
+          <View style={styles.unit}>
+            <NoteGlyph noteValue={isDotted ? 4 : settings.beatUnit} isDotted={isDotted} height={28} />
+          </View>
+        }
         autoFocus
         inputMode={isCompoundMeter(settings) ? "decimal" : "numeric"}
         returnKeyType="done"

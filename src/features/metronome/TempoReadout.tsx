@@ -42,7 +42,12 @@ export function TempoReadout({ bpm, meter, dialSize, disabled, onPress }: TempoR
       onPress={onPress}
     >
       <Text {...captionProps}>{getTempoTerm(pulseBpm)}</Text>
-      <Text variant="heading" isTabular allowFontScaling={false} style={{ fontSize: numberSize, lineHeight: 1.1 * numberSize, letterSpacing: -0.03 * numberSize }}>
+      <Text
+        variant="heading"
+        isTabular
+        allowFontScaling={false}
+        style={{ fontSize: numberSize, lineHeight: 1.1 * numberSize, letterSpacing: -0.03 * numberSize }}
+      >
         {bpm}
       </Text>
       <View style={styles.units}>

@@ -21,5 +21,14 @@ export function TempoStepButton({ direction, ...props }: TempoStepButtonProps): 
   const { icon, label, deltaBpm, limitBpm } = STEPS[direction];
   const { adjustBpm, setDragging } = useStores().metronome.getState();
   const disabled = useMetronomeStore((state) => state.isLocked || state.displayedBpm === limitBpm);
-  return <RepeatButton {...props} icon={icon} label={label} disabled={disabled} onStep={() => adjustBpm(deltaBpm)} onHoldChange={setDragging} />;
+  return (
+    <RepeatButton
+      {...props}
+      icon={icon}
+      label={label}
+      disabled={disabled}
+      onStep={() => adjustBpm(deltaBpm)}
+      onHoldChange={setDragging}
+    />
+  );
 }

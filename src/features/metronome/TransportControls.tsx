@@ -27,7 +27,14 @@ export function TransportControls({ onPressPractice }: { onPressPractice(): void
     <View style={[styles.row, isCompact && styles.compactRow]}>
       {isLocked ? <MuteButton /> : <TapButton />}
       <PlayButton style={styles.playButton} />
-      <SideButton icon={TrendingUp} label="Practice" accessibilityHint={planText} hasBadge={planText !== ""} disabled={isLocked} onPress={onPressPractice} />
+      <SideButton
+        icon={TrendingUp}
+        label="Practice"
+        accessibilityHint={planText}
+        hasBadge={planText !== ""}
+        disabled={isLocked}
+        onPress={onPressPractice}
+      />
     </View>
   );
 }
@@ -51,7 +58,13 @@ function TapButton(): ReactElement {
 function MuteButton(): ReactElement {
   const isMuted = useMetronomeStore((state) => state.isMuted);
   const setMuted = useMetronomeStore((state) => state.setMuted);
-  return <SideButton icon={isMuted ? VolumeX : Volume2} label={isMuted ? "Unmute" : "Mute"} onPress={() => setMuted(!isMuted)} />;
+  return (
+    <SideButton
+      icon={isMuted ? VolumeX : Volume2}
+      label={isMuted ? "Unmute" : "Mute"}
+      onPress={() => setMuted(!isMuted)}
+    />
+  );
 }
 
 interface SideButtonProps extends Omit<TouchableProps, "children"> {
@@ -77,6 +90,21 @@ const useStyles = createThemedStyles((colors) => ({
   row: { minHeight: 72, flexDirection: "row", gap: SPACING.sm },
   compactRow: { minHeight: 56, gap: SPACING.xs },
   playButton: { flex: 1.7, borderRadius: RADII.sheet },
-  sideButton: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: RADII.card, backgroundColor: colors.backgroundElevated },
-  badge: { position: "absolute", top: 10, right: 10, width: 8, height: 8, borderRadius: RADII.full, backgroundColor: colors.primary },
+  sideButton: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    borderRadius: RADII.card,
+    backgroundColor: colors.backgroundElevated,
+  },
+  badge: {
+    position: "absolute",
+    top: 10,
+    right: 10,
+    width: 8,
+    height: 8,
+    borderRadius: RADII.full,
+    backgroundColor: colors.primary,
+  },
 }));

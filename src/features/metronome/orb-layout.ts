@@ -32,7 +32,11 @@ export function getOrbLayout(accents: readonly Accent[], size: Size): OrbLayout 
   const columnCount = Math.ceil(accents.length / rowCount);
   const cellHeight = Math.max(MIN_TOUCH_SIZE, size.height / rowCount);
   const cell = { width: Math.min(size.width / columnCount, 1.5 * cellHeight), height: cellHeight };
-  const maxDiameter = Math.min(cell.width * DIAMETER_PER_CELL.width, cell.height * DIAMETER_PER_CELL.height, MAX_DIAMETER);
+  const maxDiameter = Math.min(
+    cell.width * DIAMETER_PER_CELL.width,
+    cell.height * DIAMETER_PER_CELL.height,
+    MAX_DIAMETER,
+  );
 
   const orbs = accents.map((accent, beatIndex) => {
     const rowIndex = Math.floor(beatIndex / columnCount);

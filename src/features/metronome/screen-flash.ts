@@ -12,7 +12,11 @@ export interface ScreenFlash {
 }
 
 /** Returns the latest flash at `timeMs`. Each audible beat flashes; where that is too fast, only downbeats do. */
-export function getLatestFlash(previous: ScreenFlash | null, position: BeatPosition | null, timeMs: number): ScreenFlash | null {
+export function getLatestFlash(
+  previous: ScreenFlash | null,
+  position: BeatPosition | null,
+  timeMs: number,
+): ScreenFlash | null {
   "worklet";
   if (!isBeatVisible(position) || position.accent === "mute") return previous;
   const isDownbeat = position.beatIndex === 0;

@@ -1,4 +1,5 @@
-export type SheetName = "menu" | "tempo" | "meter" | "subdivision" | "sound" | "practice" | "presets" | "new-preset" | "preset-changes";
+export type SheetName =
+  "menu" | "tempo" | "meter" | "subdivision" | "sound" | "practice" | "presets" | "new-preset" | "preset-changes";
 
 export interface SheetSelection {
   /** The open sheet, or `null`. */

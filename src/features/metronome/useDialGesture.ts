@@ -47,5 +47,8 @@ function createDialGesture(dialSize: number, metronome: MetronomeStore, haptics:
 export function useDialGesture(dialSize: number, isEnabled: boolean): PanGesture {
   const { metronome } = useStores();
   const { haptics } = useServices();
-  return useMemo(() => createDialGesture(dialSize, metronome, haptics).enabled(isEnabled), [dialSize, metronome, haptics, isEnabled]);
+  return useMemo(
+    () => createDialGesture(dialSize, metronome, haptics).enabled(isEnabled),
+    [dialSize, metronome, haptics, isEnabled],
+  );
 }
