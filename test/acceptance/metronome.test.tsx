@@ -38,7 +38,10 @@ test("check 2, triplets: beat 1 is the loudest click of its bar", async () => {
   const { services } = await playTriplets();
   await advanceTime(2500);
 
-  const [downbeatLevel, ...otherLevels] = services.audioDevice.getClickOnsets().slice(0, 12).map(({ level }) => level);
+  const [downbeatLevel, ...otherLevels] = services.audioDevice
+    .getClickOnsets()
+    .slice(0, 12)
+    .map(({ level }) => level);
 
   expect(otherLevels).toHaveLength(11);
   expect(downbeatLevel).toBeGreaterThan(Math.max(...otherLevels));

@@ -94,7 +94,9 @@ export const scenes: Scene[] = [
   createScene("preset-edited", savePresets),
   createScene("presets-list", (page) => savePresets(page).then(() => pressButtons(page, /^Presets/))),
   createScene("preset-changes", (page) => savePresets(page).then(() => pressButtons(page, "Save preset"))),
-  createScene("preset-menu", (page) => savePresets(page).then(() => pressButtons(page, /^Presets/, "Options for Waltz"))),
+  createScene("preset-menu", (page) =>
+    savePresets(page).then(() => pressButtons(page, /^Presets/, "Options for Waltz")),
+  ),
   createScene("preset-name-missing", (page) => pressButtons(page, "Save preset", "Save")),
   createScene("fullscreen", (page) => pressButtons(page, "Play", "Full-screen beat")),
   createScene("floating-bar", async (page) => {
@@ -102,9 +104,17 @@ export const scenes: Scene[] = [
     await pressButtons(page, "Play");
     await page.getByRole("tab", { name: "Library" }).click();
   }),
-  createScene("audio-error", (page) => pressButtons(page, "Play").then(() => page.getByText("No sound").waitFor()), "/?audio=stalled"),
+  createScene(
+    "audio-error",
+    (page) => pressButtons(page, "Play").then(() => page.getByText("No sound").waitFor()),
+    "/?audio=failed",
+  ),
   createScene("member", openAsMember, "/join/K7M4QX?syncPeers=leader&syncEvent=change"),
-  createScene("member-muted", (page) => openAsMember(page).then(() => pressButtons(page, "Mute")), "/join/K7M4QX?syncPeers=leader"),
+  createScene(
+    "member-muted",
+    (page) => openAsMember(page).then(() => pressButtons(page, "Mute")),
+    "/join/K7M4QX?syncPeers=leader",
+  ),
   createScene(
     "leader-stopping",
     async (page) => {

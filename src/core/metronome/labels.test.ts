@@ -1,4 +1,10 @@
-import { formatPracticePlan, formatProgress, formatSettingsChange, formatTempoForSpeech, getSubdivisionName } from "./labels";
+import {
+  formatPracticePlan,
+  formatProgress,
+  formatSettingsChange,
+  formatTempoForSpeech,
+  getSubdivisionName,
+} from "./labels";
 import { DEFAULT_METRONOME_SETTINGS, mergeSettings } from "./metronome-settings";
 
 test.each([
@@ -36,7 +42,9 @@ test("a practice plan lists each tool that is on", () => {
     mutedBarCycle: { audibleBars: 3, mutedBars: 1 },
     stopCondition: { unit: "minutes", count: 5 },
   };
-  expect(formatPracticePlan({ ...DEFAULT_METRONOME_SETTINGS, practice })).toBe("Count-in · 120 to 160 · 3 on, 1 off · 5 min");
+  expect(formatPracticePlan({ ...DEFAULT_METRONOME_SETTINGS, practice })).toBe(
+    "Count-in · 120 to 160 · 3 on, 1 off · 5 min",
+  );
 });
 
 test.each([
