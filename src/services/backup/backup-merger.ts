@@ -1,0 +1,125 @@
+import type { RestoreSummary } from "@/core/backup/backup-summary";
+import { getNamedRecordKey, mergePreferences, mergeReaderData } from "@/core/backup/merge-rules";
+import { createIdTranslator, matchRecords, type RecordMatch } from "@/core/backup/record-matching";
+import { addSetEntries } from "@/core/library/performance-set";
+import { foldText } from "@/core/library/text-keys";
+import { DEFAULT_READER_PREFERENCES } from "@/core/reader/reader-data";
+import { DEFAULT_SETTINGS } from "@/core/settings/settings";
+import { DEFAULT_TUNER_PREFERENCES } from "@/core/tuner/tuner-preferences";
+
+import type { OpenedBackup } from "./backup-reader";
+import type { BackupTask } from "./backup-task";
+import { countRecords, loadRecordTables, type RecordTable, type RecordTables } from "./record-tables";
+import { createScoreMerger } from "./score-merger";
+import type { LibraryStorage } from "../library/library-storage";
+
+type TranslateId = (backupId: string) => string;
+
+function countUnmatched(matches: RecordMatch<unknown>[]): number {
+  return matches.filter(({ deviceRecord }) => deviceRecord === null).length;
+}
+
+async function addUnmatchedRecords<Data>(table: RecordTable<Data>, matches: RecordMatch<Data>[]): Promise<void> {
+  for (const { backupRecord, deviceRecord, id } of matches) {
+    if (deviceRecord === null) await table.saveRecord(id, { ...backupRecord, id });
+  }
+}
+
+async function restoreReaderData(device: RecordTables, backup: RecordTables, toScoreId: TranslateId): Promise<void> {
+  for (const [backupId, backupData] of backup.readerData.records) {
+    const id = toScoreId(backupId);
+    await device.readerData.saveRecord(
+      id,
+      mergeReaderData(device.readerData.records.get(id) ?? backupData, backupData),
+    );
+  }
+}
+
+async function restorePreferences<Value extends object>(
+  device: RecordTable<Value>,
+  backupRecords: Iterable<readonly [string, Value]>,
+  defaults: Value,
+): Promise<void> {
+  for (const [id, backupValue] of backupRecords) {
+    await device.saveRecord(id, mergePreferences(device.records.get(id) ?? defaults, backupValue, defaults));
+  }
+}
+
+async function restoreAllPreferences(
+  device: RecordTables,
+  backup: RecordTables,
+  toTuningId: TranslateId,
+): Promise<void> {
+  const tunerPreferences = [...backup.tunerPreferences.records].map(
+    ([id, value]) => [id, { ...value, instrumentId: toTuningId(value.instrumentId) }] as const,
+  );
+  await restorePreferences(device.settings, backup.settings.records, DEFAULT_SETTINGS);
+  await restorePreferences(device.readerPreferences, backup.readerPreferences.records, DEFAULT_READER_PREFERENCES);
+  await restorePreferences(device.tunerPreferences, tunerPreferences, DEFAULT_TUNER_PREFERENCES);
+}
+
+/**
+ * Adds what the device lacks, and deletes nothing. A record is written after those that it refers to, so a failure
+ * leaves a consistent library, and the same restore run again completes it.
+ */
+export async function mergeBackup(
+  { services, onProgress }: BackupTask,
+  storage: LibraryStorage,
+  openedBackup: OpenedBackup,
+): Promise<RestoreSummary> {
+  const device = await loadRecordTables(services.keyValueStore);
+  const backup = openedBackup.tables;
+
+  function matchTables<Data extends { id: string }>(
+    deviceTable: RecordTable<Data>,
+    backupTable: RecordTable<Data>,
+    getContentKey: (record: Data) => string,
+  ): RecordMatch<Data>[] {
+    const getFreeId = (id: string): string => (deviceTable.isWritable(id) ? id : services.random.createId());
+    return matchRecords({
+      deviceRecords: deviceTable.records,
+      backupRecords: backupTable.records,
+      getContentKey,
+      getFreeId,
+    });
+  }
+
+  const presets = matchTables(device.presets, backup.presets, getNamedRecordKey);
+  const tunings = matchTables(device.tunings, backup.tunings, getNamedRecordKey);
+  const scores = matchTables(device.scores, backup.scores, ({ contentHash }) => contentHash);
+  const sets = matchTables(device.sets, backup.sets, ({ name }) => foldText(name));
+  const toPresetId = createIdTranslator(presets);
+  const toScoreId = createIdTranslator(scores);
+
+  await addUnmatchedRecords(device.presets, presets);
+  await addUnmatchedRecords(device.tunings, tunings);
+
+  const scoreMerger = createScoreMerger(services.fileStore, storage, openedBackup);
+  let replacedFileCount = 0;
+  for (const [index, match] of scores.entries()) {
+    const { presetId } = match.backupRecord;
+    const hasTakenPdf = await scoreMerger.mergeScore(match, presetId && toPresetId(presetId));
+    if (hasTakenPdf && match.deviceRecord !== null) replacedFileCount += 1;
+    onProgress((index + 1) / scores.length);
+  }
+  for (const id of openedBackup.pdfScoreIds) {
+    if (!backup.scores.records.has(id)) await scoreMerger.mergeUnrecordedScore(id);
+  }
+  for (const { backupRecord, deviceRecord, id } of sets) {
+    const performanceSet = deviceRecord ?? { ...backupRecord, id, scoreIds: [] };
+    await device.sets.saveRecord(id, addSetEntries(performanceSet, backupRecord.scoreIds.map(toScoreId)));
+  }
+  await restoreReaderData(device, backup, toScoreId);
+  await restoreAllPreferences(device, backup, createIdTranslator(tunings));
+
+  return {
+    recordCounts: countRecords(backup),
+    addedCounts: {
+      scores: countUnmatched(scores),
+      sets: countUnmatched(sets),
+      presets: countUnmatched(presets),
+      tunings: countUnmatched(tunings),
+    },
+    replacedFileCount,
+  };
+}
