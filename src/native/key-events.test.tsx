@@ -10,7 +10,8 @@ jest.mock("expo", () => ({
   useEventListener: (_module, eventName, listener) => mockNative.listeners.set(eventName, listener),
   requireNativeModule: () => ({
     startListening: () => Object.assign(mockNative, { viewCount: mockNative.viewCount + 1, hasFocus: true }),
-    stopListening: () => Object.assign(mockNative, { viewCount: Math.max(0, mockNative.viewCount - 1), hasFocus: false }),
+    stopListening: () =>
+      Object.assign(mockNative, { viewCount: Math.max(0, mockNative.viewCount - 1), hasFocus: false }),
   }),
 }));
 

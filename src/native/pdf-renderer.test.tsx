@@ -88,7 +88,10 @@ test.each([
   [1, 0],
 ])("a file of %d pages has a spacing of %d on Android and none on iOS", (pageCount, androidSpacing) => {
   render(createView({ pageCount }));
-  const expectedProps = { ios: { singlePage: true, spacing: 0 }, android: { enablePaging: true, spacing: androidSpacing } };
+  const expectedProps = {
+    ios: { singlePage: true, spacing: 0 },
+    android: { enablePaging: true, spacing: androidSpacing },
+  };
   expect(mockLibrary.props).toMatchObject(expectedProps[Platform.OS]);
 });
 
@@ -97,7 +100,11 @@ test("the load result reaches the latest callback", () => {
   render(createView());
   screen.rerender(createView({ onLoad }));
   completeLoad([{ title: "Coda", pageIdx: "8", children: [] }]);
-  expect(onLoad).toHaveBeenCalledWith({ pageCount: 9, aspectRatio: 0.75, outline: [{ title: "Coda", page: 9, depth: 0 }] });
+  expect(onLoad).toHaveBeenCalledWith({
+    pageCount: 9,
+    aspectRatio: 0.75,
+    outline: [{ title: "Coda", page: 9, depth: 0 }],
+  });
 });
 
 test("an error reaches the callback", () => {

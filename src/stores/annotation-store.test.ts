@@ -60,7 +60,14 @@ test("undo is stored", async () => {
   await drawLine(device, 200);
   await drawLine(device, 300);
   device.annotations.getState().undoEdit();
-  expect(await getStoredStrokes(device)).toMatchObject([{ points: [[0.25, 0.2], [0.75, 0.2]] }]);
+  expect(await getStoredStrokes(device)).toMatchObject([
+    {
+      points: [
+        [0.25, 0.2],
+        [0.75, 0.2],
+      ],
+    },
+  ]);
 });
 
 test("redo restores an undone stroke", async () => {
@@ -92,7 +99,14 @@ describe("the eraser", () => {
   test("removes each stroke that it crosses, also between two touch samples", async () => {
     const device = await startErasingTwoOfThreeLines();
     device.annotations.getState().finishStroke();
-    expect(await getStoredStrokes(device)).toMatchObject([{ points: [[0.25, 0.8], [0.75, 0.8]] }]);
+    expect(await getStoredStrokes(device)).toMatchObject([
+      {
+        points: [
+          [0.25, 0.8],
+          [0.75, 0.8],
+        ],
+      },
+    ]);
   });
 
   test("is undone in one step", async () => {

@@ -49,7 +49,10 @@ test.beforeEach(async ({ page }) => {
 test("pages turn by tap, swipe and key", async ({ page }) => {
   await page.touchscreen.tap(370, 420);
   await expectDrawnPage(page, 2);
-  await dragFingers(page, [[280, 420], [120, 425]]);
+  await dragFingers(page, [
+    [280, 420],
+    [120, 425],
+  ]);
   await expectDrawnPage(page, 3);
   await page.keyboard.press("PageDown");
   await expectDrawnPage(page, 4);
@@ -69,10 +72,23 @@ test("a mark stays on its note after zoom, rotation and reopening", async ({ pag
     y: expect.closeTo((300 - pageBox.y) / pageBox.height, 2),
   };
   await page.getByRole("button", { name: "Markings" }).click();
-  await dragFingers(page, [[110, 300], [190, 300]]);
+  await dragFingers(page, [
+    [110, 300],
+    [190, 300],
+  ]);
   expect(await getMarkPosition(page)).toEqual(expectedPosition);
 
-  await dragFingers(page, [[150, 360], [150, 280]], [[150, 480], [150, 560]]);
+  await dragFingers(
+    page,
+    [
+      [150, 360],
+      [150, 280],
+    ],
+    [
+      [150, 480],
+      [150, 560],
+    ],
+  );
   await expect.poll(() => getPageWidth(page)).toBeGreaterThan(1.4 * 390);
   expect(await getMarkPosition(page)).toEqual(expectedPosition);
 

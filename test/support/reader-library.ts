@@ -44,7 +44,12 @@ export async function storeReaderLibrary(services: FakeServices): Promise<FakeSe
   await storeScore(services, createTestScore("prelude", 1));
   await storeScore(services, createTestScore("minuet", 2));
   await storeScore(services, createTestScore("gigue", 4, { lastPage: 3, presetId: "presto" }));
-  await storeRecord(services, PRESET_COLLECTION, { ...DEFAULT_METRONOME_SETTINGS, id: "presto", name: "Presto", bpm: 152 });
+  await storeRecord(services, PRESET_COLLECTION, {
+    ...DEFAULT_METRONOME_SETTINGS,
+    id: "presto",
+    name: "Presto",
+    bpm: 152,
+  });
   const scoreIds = ["prelude", "minuet", "gigue"];
   await storeRecord(services, SET_COLLECTION, { id: "recital", name: "Recital", createdAt: CREATED_AT, scoreIds });
   return services;

@@ -6,7 +6,13 @@ import { createScene, getViewportRect } from "./scene";
 import { DEFAULT_ZOOM } from "./zoom";
 
 /** The scene at `position` and after each turn, up to the end of the score. */
-function collectScenes({ pageCount, viewport, layoutPreference = "automatic", position = getPageStart(1), direction = 1 }) {
+function collectScenes({
+  pageCount,
+  viewport,
+  layoutPreference = "automatic",
+  position = getPageStart(1),
+  direction = 1,
+}) {
   const score = createTestScore("etude", pageCount);
   const scenes = [];
   while (position !== null) {
@@ -25,7 +31,11 @@ test("a phone in portrait turns whole pages", () => {
 });
 
 test("a tablet in landscape turns spreads, and shows an odd last page alone", () => {
-  expect(collectScenes({ pageCount: 5, viewport: TABLET_LANDSCAPE }).map(describeFrames)).toEqual(["1, 2", "3, 4", "5"]);
+  expect(collectScenes({ pageCount: 5, viewport: TABLET_LANDSCAPE }).map(describeFrames)).toEqual([
+    "1, 2",
+    "3, 4",
+    "5",
+  ]);
 });
 
 test("a spread entered on its right page turns back by a whole spread", () => {

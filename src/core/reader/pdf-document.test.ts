@@ -8,10 +8,13 @@ test("an outline is flattened, with iOS's string indexes converted to pages", ()
   ]);
 });
 
-test.each([-1, 4, "9223372036854775807", "none", undefined])("a node with index %p is dropped and its children stay", (pageIdx) => {
-  const nodes = [{ title: "Parts", pageIdx, children: [{ title: "Viola", pageIdx: 1 }] }];
-  expect(parseOutline(nodes, 4)).toEqual([{ title: "Viola", page: 2, depth: 1 }]);
-});
+test.each([-1, 4, "9223372036854775807", "none", undefined])(
+  "a node with index %p is dropped and its children stay",
+  (pageIdx) => {
+    const nodes = [{ title: "Parts", pageIdx, children: [{ title: "Viola", pageIdx: 1 }] }];
+    expect(parseOutline(nodes, 4)).toEqual([{ title: "Viola", page: 2, depth: 1 }]);
+  },
+);
 
 test.each([undefined, "[{unparsed text"])("the table of contents %p is an empty outline", (nodes) => {
   expect(parseOutline(nodes, 4)).toEqual([]);

@@ -18,16 +18,22 @@ test("every layout keeps the page box's aspect ratio and fits the viewport's wid
   const side = fc.integer({ min: 300, max: 1400 });
   const aspectRatio = fc.double({ min: 0.4, max: 2.5, noNaN: true });
   fc.assert(
-    fc.property(fc.constantFrom(...LAYOUT_PREFERENCES), side, side, aspectRatio, (layoutPreference, width, height, pageAspectRatio) => {
-      const score = { pageCount: 4, pageAspectRatio };
-      const scene = createScene({ ...DEFAULT_OPTIONS, score, layoutPreference, viewport: { width, height } });
-      for (const frame of scene.frames) {
-        const rect = getViewportRect(scene, frame);
-        expect(rect.width / rect.height).toBeCloseTo(pageAspectRatio);
-        expect(rect.x).toBeGreaterThan(-0.001);
-        expect(rect.x + rect.width).toBeLessThan(width + 0.001);
-      }
-    }),
+    fc.property(
+      fc.constantFrom(...LAYOUT_PREFERENCES),
+      side,
+      side,
+      aspectRatio,
+      (layoutPreference, width, height, pageAspectRatio) => {
+        const score = { pageCount: 4, pageAspectRatio };
+        const scene = createScene({ ...DEFAULT_OPTIONS, score, layoutPreference, viewport: { width, height } });
+        for (const frame of scene.frames) {
+          const rect = getViewportRect(scene, frame);
+          expect(rect.width / rect.height).toBeCloseTo(pageAspectRatio);
+          expect(rect.x).toBeGreaterThan(-0.001);
+          expect(rect.x + rect.width).toBeLessThan(width + 0.001);
+        }
+      },
+    ),
   );
 });
 

@@ -7,7 +7,8 @@ import { useReaderStore, useSettingsStore } from "@/stores/store-hooks";
 export function useReadingDisplay(): void {
   const { keepAwake, display } = useServices();
   const isKeptAwake = useSettingsStore((state) => state.settings.keepAwake);
-  const isFullscreen = useReaderStore((state) => state.mode === "fullscreen");
+  // Without the title bar's scrim, the status bar would be illegible over the page.
+  const hasTitleBar = useReaderStore((state) => state.mode === "toolbars");
   const orientation = useReaderStore((state) => state.preferences.orientation);
 
   useEffect(() => {
@@ -15,8 +16,8 @@ export function useReadingDisplay(): void {
   }, [keepAwake, isKeptAwake]);
 
   useEffect(() => {
-    if (isFullscreen) return display.hideSystemBars();
-  }, [display, isFullscreen]);
+    if (!hasTitleBar) return display.hideSystemBars();
+  }, [display, hasTitleBar]);
 
   useEffect(() => {
     if (orientation !== "automatic") return display.lockOrientation(orientation);

@@ -53,7 +53,12 @@ test("a run of fast turns renders only its final page", async () => {
 test("the last page of a piece renders the start of the next piece ahead", async () => {
   const harness = createHarness();
   await harness.showPage(27);
-  expect(harness.slots.map(({ score, page }) => `${score.id} ${page}`)).toEqual(["quartet 27", "encore 1", "quartet 26", "encore 2"]);
+  expect(harness.slots.map(({ score, page }) => `${score.id} ${page}`)).toEqual([
+    "quartet 27",
+    "encore 1",
+    "quartet 26",
+    "encore 2",
+  ]);
 });
 
 test("a piece that is no longer adjacent releases its slots", async () => {

@@ -7,6 +7,7 @@ import { BackHandler, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
+import { Text } from "@/components/Text";
 import type { Scene } from "@/core/reader/scene";
 import type { PageEdit } from "@/stores/annotation-state";
 import { useAnnotationStore, useStores } from "@/stores/store-hooks";
@@ -57,7 +58,13 @@ export function AnnotationBar({ scene }: { scene: Scene }): ReactElement {
             onPress={() => showEditedPage(redoEdit())}
           />
         </View>
-        {isSingleRow && <ToolPicker />}
+        {isSingleRow ? (
+          <ToolPicker />
+        ) : (
+          <Text variant="caption" color="foregroundMedium" isCentered maxFontSizeMultiplier={1.2} style={styles.hint}>
+            Two fingers to zoom
+          </Text>
+        )}
         <View style={[styles.side, styles.trailingSide]}>
           <IconButton
             icon={isAtTop ? ArrowDownToLine : ArrowUpToLine}
@@ -75,6 +82,7 @@ const styles = StyleSheet.create({
   bar: { gap: SPACING.xs, paddingVertical: SPACING.xs },
   row: { flexDirection: "row", alignItems: "center" },
   side: { flexGrow: 1, flexDirection: "row", alignItems: "center" },
+  hint: { flexShrink: 1 },
   trailingSide: { justifyContent: "flex-end", gap: SPACING.xxs },
   doneButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, borderRadius: RADII.full },
 });

@@ -84,5 +84,5 @@ const useStyles = createThemedStyles((colors) => ({
   swatchTarget: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
   ring: { padding: 3, borderWidth: 2, borderColor: "transparent", borderRadius: RADII.full },
   selectedRing: { borderColor: colors.foregroundHigh },
-  swatch: { width: 24, height: 24, borderRadius: RADII.full, borderWidth: 1, borderColor: colors.outline },
+  swatch: { width: 24, height: 24, borderRadius: RADII.full, borderWidth: 1, borderColor: colors.foregroundLow },
 }));

@@ -42,7 +42,7 @@ export function BookmarkSheet({ session: { score, position }, isOpen, onClose }:
   }
 
   function startNewBookmark(): void {
-    setEditedBookmark({ id: random.createId(), name: `Page ${position.page}`, page: position.page });
+    setEditedBookmark({ id: random.createId(), name: `Bookmark ${bookmarks.length + 1}`, page: position.page });
   }
 
   async function submitName(name: string): Promise<void> {

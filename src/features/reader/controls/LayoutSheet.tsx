@@ -1,3 +1,9 @@
+import type { LucideIcon } from "lucide-react-native";
+import BookOpen from "lucide-react-native/icons/book-open";
+import MoveHorizontal from "lucide-react-native/icons/move-horizontal";
+import RectangleVertical from "lucide-react-native/icons/rectangle-vertical";
+import Rows2 from "lucide-react-native/icons/rows-2";
+import TabletSmartphone from "lucide-react-native/icons/tablet-smartphone";
 import type { ReactElement } from "react";
 import { Dimensions } from "react-native";
 
@@ -17,12 +23,12 @@ import { useReaderStore, useStores } from "@/stores/store-hooks";
 /** Steps of 5% are fine enough to trim a margin. */
 const STEPS_PER_SCALE_UNIT = 20;
 
-const LAYOUT_LABELS: Record<LayoutPreference, { title: string; description: string }> = {
-  automatic: { title: "Automatic", description: "Suits the screen and how you hold it" },
-  "whole-page": { title: "Whole page", description: "One page at a time" },
-  "fit-width": { title: "Fit to width", description: "Each turn steps down the page" },
-  "two-pages": { title: "Two pages", description: "Side by side, like an open book" },
-  "half-page": { title: "Half-page turns", description: "The top half turns first, so you can read ahead" },
+const LAYOUT_ROWS: Record<LayoutPreference, { icon: LucideIcon; title: string; description: string }> = {
+  automatic: { icon: TabletSmartphone, title: "Automatic", description: "Suits how you hold the screen" },
+  "whole-page": { icon: RectangleVertical, title: "Whole page", description: "One page at a time" },
+  "fit-width": { icon: MoveHorizontal, title: "Fit to width", description: "Each turn steps down the page" },
+  "two-pages": { icon: BookOpen, title: "Two pages", description: "Side by side, like an open book" },
+  "half-page": { icon: Rows2, title: "Half-page turns", description: "The top half turns first" },
 };
 
 const ORIENTATION_OPTIONS = [
@@ -47,7 +53,7 @@ export function LayoutSheet({ scene: { zoom, viewport }, isOpen, onClose }: Layo
         {LAYOUT_PREFERENCES.map((layout) => (
           <OptionRow
             key={layout}
-            {...LAYOUT_LABELS[layout]}
+            {...LAYOUT_ROWS[layout]}
             isSelected={layout === preferences.layout}
             onPress={() => updatePreferences({ layout })}
           />
