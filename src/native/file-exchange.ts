@@ -17,9 +17,12 @@ const PICKER_MIME_TYPES: Record<ExchangedFileType, string[]> = {
 };
 const UNKNOWN_FILE_NAME = "Untitled score.pdf";
 
-/** iOS puts its copies in `Documents/Inbox` ("Open in") and `tmp/<bundle id>-Inbox` (the picker). */
+/** iOS puts its copies in the app's own `Documents/Inbox` ("Open in") and `tmp/<bundle id>-Inbox` (the picker). */
 function isSystemCopy(uri: string): boolean {
-  return Platform.OS === "ios" && /\/(Documents\/|tmp\/[^/]+-)Inbox\/[^/]+$/.test(uri);
+  const containerName = Paths.document.uri.split("/").filter(Boolean).at(-2);
+  // The container is compared by name, because iOS reports its path both with and without a `/private` prefix.
+  const [, parentName] = /([^/]+)\/(?:Documents\/|tmp\/[^/]+-)Inbox\/[^/]+$/.exec(uri) ?? [];
+  return Platform.OS === "ios" && parentName === containerName;
 }
 
 /** A `content:` URL can end in a document id such as `primary:Etude.pdf` or `msf:1234`. */

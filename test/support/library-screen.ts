@@ -2,8 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { getThumbnailPath } from "@/core/library/file-layout";
 import type { Score } from "@/core/library/score";
-import { CAPTURE_DELAY_MS } from "@/services/library/pdf-inspector";
 import { createLibraryStorage } from "@/services/library/library-storage";
+import { CAPTURE_DELAY_MS } from "@/services/library/pdf-inspector";
 import type { FakeDocument } from "@test/fakes/fake-file-exchange";
 import { createFakePdf } from "@test/fakes/fake-pdf-renderer";
 import { createFakeServices, type FakeServices } from "@test/fakes/fake-services";
@@ -54,6 +54,14 @@ export async function typeText(label: string, text: string): Promise<void> {
   await advanceTime(0);
 }
 
+function getItemIndex(element: ReturnType<typeof screen.getByTestId>): number {
+  return element.props.index ?? (element.parent && getItemIndex(element.parent));
+}
+
+/** In the order on screen, which differs from the tree's because the lists recycle and position their items. */
 export function getListedTitles(): string[] {
-  return screen.queryAllByTestId("score-title").map((title) => title.props.children);
+  return screen
+    .queryAllByTestId("score-title")
+    .sort((first, second) => getItemIndex(first) - getItemIndex(second))
+    .map((title) => title.props.children);
 }

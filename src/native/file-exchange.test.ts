@@ -1,0 +1,92 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { shareAsync } from "expo-sharing";
+import { Linking, Platform } from "react-native";
+
+import { disk } from "@test/fakes/fake-expo-file-system";
+
+import { createNativeFileExchange } from "./file-exchange";
+
+jest.mock("expo-file-system", () => jest.requireActual("@test/fakes/fake-expo-file-system"));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const PICK_OPTIONS = { type: "pdf", allowsMultiple: true };
+
+let fileExchange;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  disk.files.clear();
+  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(null);
+  jest.spyOn(Linking, "addEventListener").mockReturnValue({ remove() {} });
+  fileExchange = createNativeFileExchange();
+});
+
+describe("pickFiles", () => {
+  it("takes files of an unknown type and size, without a cache copy", async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: "content://a/1", name: "Etude" }] });
+
+    expect(await fileExchange.pickFiles(PICK_OPTIONS)).toEqual([
+      { uri: "content://a/1", name: "Etude", byteCount: null },
+    ]);
+    expect(getDocumentAsync).toHaveBeenCalledWith({
+      type: ["application/pdf", "application/octet-stream"],
+      multiple: true,
+      copyToCacheDirectory: false,
+    });
+  });
+
+  it("resolves to no files after a cancellation", async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+    expect(await fileExchange.pickFiles(PICK_OPTIONS)).toEqual([]);
+  });
+});
+
+describe("subscribeToIncomingFiles", () => {
+  function receiveUrl(url) {
+    const listener = jest.fn();
+    fileExchange.subscribeToIncomingFiles(listener);
+    Linking.addEventListener.mock.lastCall[1]({ url });
+    return listener.mock.calls.map(([file]) => file.name);
+  }
+
+  it.each([
+    ["file:///container/Documents/Inbox/100%25%20S%C3%A9rieux%20%231.pdf", ["100% Sérieux #1.pdf"]],
+    ["content://com.android.externalstorage.documents/document/primary%3AEtude.pdf", ["Etude.pdf"]],
+    ["content://com.android.providers.downloads.documents/document/msf%3A42", ["Untitled score.pdf"]],
+    ["attacca://join/ABC234", []],
+  ])("reports %s as %j", (url, expectedNames) => {
+    expect(receiveUrl(url)).toEqual(expectedNames);
+  });
+
+  it("reports the file that launched the app only once", async () => {
+    Linking.getInitialURL.mockResolvedValue("content://files/Etude.pdf");
+    const listener = jest.fn();
+    fileExchange.subscribeToIncomingFiles(listener)();
+    fileExchange.subscribeToIncomingFiles(listener);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("releaseFile", () => {
+  it.each([
+    ["file:///container/Documents/Inbox/Etude.pdf", Platform.OS === "ios"],
+    ["file:///container/tmp/app.attacca-Inbox/Etude.pdf", Platform.OS === "ios"],
+    ["file:///container/Documents/scores/a.pdf", false],
+    ["file:///shared/iCloud/Documents/Inbox/Etude.pdf", false],
+    ["content://downloads/42", false],
+  ])("deletes %s: %s", async (uri, isDeleted) => {
+    disk.files.set(uri, Buffer.from("%PDF-"));
+    await fileExchange.releaseFile({ uri });
+    expect(disk.files.has(uri)).toBe(!isDeleted);
+  });
+});
+
+it("shares a file by its encoded URI", async () => {
+  await fileExchange.shareFile("temporary/C# minor.pdf", "pdf");
+  expect(shareAsync).toHaveBeenCalledWith("file:///container/Documents/temporary/C%23%20minor.pdf", {
+    mimeType: "application/pdf",
+    UTI: "com.adobe.pdf",
+  });
+});
