@@ -64,7 +64,11 @@ export function LeaderView({ code }: { code: string }): ReactElement {
       <ConfirmDialog
         isOpen={isConfirmingEnd}
         title="End the session?"
-        message="The click stops for everyone, and the code no longer works."
+        message={
+          isReconnecting
+            ? "Your click stops. You're not connected, so the members will have to stop their own."
+            : "The click stops for everyone, and the code no longer works."
+        }
         confirmLabel="End session"
         onConfirm={quitSession}
         onCancel={() => setConfirmingEnd(false)}
