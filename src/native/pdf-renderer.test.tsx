@@ -8,7 +8,7 @@ import { createNativePdfRenderer } from "./pdf-renderer";
 const mockLibrary = { props: null, renderCount: 0, isLoaded: false, shownPage: null, requestedPages: [] };
 
 jest.mock("react-native-pdf", () => {
-  const { useImperativeHandle } = require("react");
+  const { useImperativeHandle } = jest.requireActual("react");
   const recordRender = (props) =>
     Object.assign(mockLibrary, { props, renderCount: mockLibrary.renderCount + 1, isLoaded: false });
   const setPage = (page) => {

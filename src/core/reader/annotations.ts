@@ -36,7 +36,7 @@ const annotationStrokeSchema = z.object({
   id: z.string(),
   tool: z.enum(STROKE_TOOLS),
   colour: z.enum(STROKE_COLOURS),
-  // Each stroke saves the whole file, and a schema for every point would stall the next stroke.
+  // A file holds tens of thousands of points, and a schema for each would be slow on a phone.
   points: z.custom<StrokePoint[]>((value) => Array.isArray(value) && value.length > 0 && value.every(isStrokePoint)),
 });
 
@@ -47,6 +47,26 @@ export type AnnotationStroke = z.infer<typeof annotationStrokeSchema>;
 export type Annotations = z.infer<typeof annotationsSchema>;
 
 export const ANNOTATION_FILE_FORMAT: RecordFormat<Annotations> = { schema: annotationsSchema, migrations: [] };
+
+/**
+ * Returns a function with the result of `encodeRecord` that serialises each stroke only once. Every stroke rewrites
+ * the score's file, and serialising thousands again would delay the next stroke.
+ */
+export function createAnnotationEncoder(): (annotations: Annotations) => string {
+  const version = ANNOTATION_FILE_FORMAT.migrations.length + 1;
+  const strokeTexts = new WeakMap<AnnotationStroke, string>();
+
+  function encodeStroke(stroke: AnnotationStroke): string {
+    const text = strokeTexts.get(stroke) ?? JSON.stringify(annotationStrokeSchema.parse(stroke));
+    strokeTexts.set(stroke, text);
+    return text;
+  }
+
+  return (annotations) => {
+    const pages = Object.entries(annotations).map(([page, strokes]) => `"${page}":[${strokes.map(encodeStroke).join()}]`);
+    return `{"version":${version},"data":{${pages.join()}}}`;
+  };
+}
 
 function roundCoordinate(value: number): number {
   return Math.round(clamp(value, 0, 1) * COORDINATE_STEP_COUNT) / COORDINATE_STEP_COUNT;

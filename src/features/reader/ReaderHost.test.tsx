@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { createTone } from "@dev/tone-signal";
 import { createFakePdf } from "@test/fakes/fake-pdf-renderer";
 import { createFakeServices } from "@test/fakes/fake-services";
 import { PHONE_LANDSCAPE, storeReaderLibrary, TABLET_LANDSCAPE } from "@test/support/reader-library";
@@ -130,6 +131,33 @@ describe("toolbars", () => {
     await tapPage("middle");
     await pressControl("Back");
     expect(services.keepAwake.activeTags).not.toContain("reader");
+  });
+
+  test.each([
+    [false, 0],
+    [true, 1],
+  ])("with fullscreenBeatMarker %s, fullscreen shows %d beat markers", async (fullscreenBeatMarker, expectedCount) => {
+    const { stores } = await renderReader("quartet");
+    act(() => stores.settings.getState().updateSettings({ fullscreenBeatMarker }));
+    await pressControl("Start metronome");
+    await pressControl("Fullscreen");
+    expect(screen.queryAllByTestId("beat-marker", HIDDEN)).toHaveLength(expectedCount);
+  });
+
+  test("the tuner panel shows the note, and stops listening when it closes", async () => {
+    const { services } = await renderReader("quartet");
+    services.microphone.signal = createTone(440);
+    await pressControl("Tuner");
+    await advanceFrames(500);
+    expect(screen.getByRole("img", { name: "A 4" })).toBeOnTheScreen();
+    await pressControl("Tuner");
+    expect(services.microphone.listener).toBeNull();
+  });
+
+  test("a member's mini-bar is locked", async () => {
+    const { stores } = await renderReader("quartet");
+    act(() => stores.metronome.getState().enterSync({ role: "member", getClockOffsetMs: () => 0, sendState() {} }));
+    expect(screen.getByRole("button", { name: "Start metronome" })).toBeDisabled();
   });
 
   test("the title shows the position in a set and jumps within it", async () => {

@@ -1,7 +1,7 @@
 import { getAnnotationPath } from "@/core/library/file-layout";
-import { ANNOTATION_FILE_FORMAT, type Annotations } from "@/core/reader/annotations";
+import { ANNOTATION_FILE_FORMAT, type Annotations, createAnnotationEncoder } from "@/core/reader/annotations";
 import { createTaskQueue } from "@/core/shared/task-queue";
-import { decodeRecord, encodeRecord } from "@/core/storage/record-format";
+import { decodeRecord } from "@/core/storage/record-format";
 
 import type { FileStore } from "./file-store";
 
@@ -14,6 +14,7 @@ export interface AnnotationFiles {
 /** Runs the operations in call order, so that an older write never replaces a newer one. */
 export function createAnnotationFiles(fileStore: FileStore): AnnotationFiles {
   const enqueueOperation = createTaskQueue();
+  const encodeAnnotations = createAnnotationEncoder();
   return {
     async readAnnotations(scoreId) {
       const path = getAnnotationPath(scoreId);
@@ -24,8 +25,6 @@ export function createAnnotationFiles(fileStore: FileStore): AnnotationFiles {
       return decoded.data;
     },
     writeAnnotations: (scoreId, annotations) =>
-      enqueueOperation(() =>
-        fileStore.writeText(getAnnotationPath(scoreId), encodeRecord(ANNOTATION_FILE_FORMAT, annotations)),
-      ),
+      enqueueOperation(() => fileStore.writeText(getAnnotationPath(scoreId), encodeAnnotations(annotations))),
   };
 }
