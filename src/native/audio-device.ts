@@ -78,8 +78,9 @@ export function createNativeAudioDevice(): AudioDevice {
   AudioManager.addSystemEventListener("routeChange", ({ reason }) =>
     events.emit(reason === "OldDeviceUnavailable" ? "output-disconnected" : "route-changed"),
   );
-  for (const name of STOP_EVENTS)
+  for (const name of STOP_EVENTS) {
     PlaybackNotificationManager.addEventListener(name, () => events.emit("stop-requested"));
+  }
 
   return {
     getGraph: getContext,

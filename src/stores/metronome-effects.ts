@@ -36,21 +36,27 @@ function followAudioSession({ audioSession, store, publishValues }: MetronomeEff
   let isMutedByInterruption = false;
 
   audioSession.subscribe((event) => {
-    const { mode, running, isMuted, stopPlayback, setMuted } = store.getState();
+    const { mode, running, isMuted, hasAudioError, stopPlayback, setMuted, retryAudio } = store.getState();
     switch (event) {
       case "interruption-began":
       case "output-disconnected":
       case "stop-requested":
-        isMutedByInterruption = event === "interruption-began" && (isMutedByInterruption || !isMuted);
-        return mode === "solo" ? stopPlayback() : setMuted(true);
+        isMutedByInterruption =
+          mode !== "solo" && event === "interruption-began" && (isMutedByInterruption || !isMuted);
+        if (mode === "solo") stopPlayback();
+        else setMuted(true);
+        break;
       case "interruption-ended":
-        return isMutedByInterruption ? setMuted(false) : undefined;
+        if (isMutedByInterruption) setMuted(false);
+        break;
       case "clock-failed":
-        return running || mode !== "solo" ? publishValues({ hasAudioError: true }) : undefined;
+        if (running || mode !== "solo") publishValues({ hasAudioError: true });
+        break;
       case "clock-started":
-        return publishValues({ hasAudioError: false });
+        if (hasAudioError && mode !== "solo") retryAudio();
+        break;
       case "route-changed":
-        return publishValues();
+        publishValues();
     }
   });
   store.subscribe(({ isMuted }) => {

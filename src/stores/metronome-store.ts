@@ -53,6 +53,7 @@ export function createMetronomeStore(dependencies: MetronomeStoreDependencies): 
     getSettings: () => store.getState().settings,
     onOutputResult: (isOpen) => publishValues({ hasAudioError: !isOpen }),
   });
+  let isLoaded = false;
 
   /** Sets `changes` and the values that follow from the playback. Notifies nobody if all are unchanged. */
   function publishValues(changes: Partial<MetronomeValues> = {}): void {
@@ -74,7 +75,8 @@ export function createMetronomeStore(dependencies: MetronomeStoreDependencies): 
 
   function saveSettings(): void {
     const { settings, presetId } = store.getState();
-    storedValue.saveValue({ settings, presetId });
+    // Loading the app's settings applies the default sound, and that must not overwrite what is still to be loaded.
+    if (isLoaded) storedValue.saveValue({ settings, presetId });
   }
 
   function updateSettings(changes: Partial<MetronomeSettings>): void {
@@ -127,6 +129,7 @@ export function createMetronomeStore(dependencies: MetronomeStoreDependencies): 
       const { settings, presetId } = (await storedValue.loadValue()) ?? INITIAL_VALUES;
       const soundId = presetId === null ? appSettings.getState().settings.defaultSoundId : settings.soundId;
       publishValues({ settings: { ...settings, soundId }, presetId });
+      isLoaded = true;
     },
     adjustBpm: (deltaBpm) => updateSettings({ bpm: get().displayedBpm + deltaBpm }),
     loadPreset(preset) {

@@ -1,7 +1,7 @@
 import type { PlayedSource } from "./fake-audio-graph";
 import type { SoundRun } from "./sound-runs";
 
-/** Returns the parts of the sounds that `source` plays in [`startFrame`, `endFrame`), on the audio clock, before gain. */
+/** Returns what `source` plays in [`startFrame`, `endFrame`) of the audio clock, before gain. */
 export function listPlayedRuns(source: PlayedSource, startFrame: number, endFrame: number): SoundRun[] {
   const firstFrame = Math.max(startFrame, source.startFrame);
   const lastFrame = Math.min(endFrame, source.stopFrame);

@@ -13,11 +13,11 @@ import {
 } from "@/services/audio/audio-device";
 import type { Clock } from "@/services/system/clock";
 
-import { decodeWav } from "../../scripts/wav-file";
 import { listPlayedRuns, renderSources } from "./audio-rendering";
 import { createFakeAudioClock, type FakeAudioClockOptions } from "./fake-audio-clock";
 import { createFakeAudioGraph, type PlayedSource } from "./fake-audio-graph";
 import { findSoundRuns, getPeak, type SoundRun } from "./sound-runs";
+import { decodeWav } from "../../scripts/wav-file";
 
 const SOUND_DIRECTORY = path.join(__dirname, "../../assets/sounds");
 
@@ -43,8 +43,8 @@ export interface FakeAudioDevice extends AudioDevice {
   /** While true, the JavaScript thread receives no audio clock tick. */
   isTickBlocked: boolean;
   readonly playedSources: readonly PlayedSource[];
-  /** Returns the output so far, from frame 0 of the audio clock. */
-  renderOutput(): Float32Array;
+  /** Returns the output between two frames of the audio clock; by default, all so far. */
+  renderOutput(startFrame?: number, endFrame?: number): Float32Array;
   /** Returns the clicks found in the rendered output. */
   getClickOnsets(): ClickOnset[];
   /** Returns the same clicks source by source, without mixing, which suits a run of an hour. */
@@ -115,7 +115,8 @@ export function createFakeAudioDevice(referenceClock: Clock, options: FakeAudioD
     setNotification: async (title) => void (device.notificationTitle = title),
     detectOutputRoute: async () => route,
     subscribe: events.subscribe,
-    renderOutput: () => renderSources(playedSources, 0, audioClock.getFrame()),
+    renderOutput: (startFrame = 0, endFrame = audioClock.getFrame()) =>
+      renderSources(playedSources, startFrame, endFrame),
     getClickOnsets: () => findSoundRuns(device.renderOutput(), sampleRate).map((run) => createOnset(run, 1)),
     getScheduledOnsets: () =>
       playedSources.flatMap(listSourceOnsets).sort((first, second) => first.timeMs - second.timeMs),

@@ -15,6 +15,9 @@ export function createPreviewAudioDevice(parameters: URLSearchParams): AudioDevi
   let context: AudioContext | null = null;
   const getContext = (): AudioContext => (context ??= new AudioContext());
 
+  // A browser holds back a context that is resumed before the first gesture, as after a reload of the tuner.
+  window.addEventListener("pointerup", () => void context?.resume(), { once: true });
+
   return {
     getGraph: getContext,
     async loadSample(sampleId) {

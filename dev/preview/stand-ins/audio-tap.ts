@@ -15,7 +15,7 @@ declare global {
   }
 }
 
-/** Posts `null` for each tick, and the first frame and the peak of each sound that half a millisecond of silence ends. */
+/** Posts `null` for each tick, and the first frame and peak of each sound. Silence of 0.5 ms ends a sound. */
 const PROCESSOR_SOURCE = `
 registerProcessor("audio-tap", class extends AudioWorkletProcessor {
   sound = null;

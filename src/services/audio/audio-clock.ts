@@ -1,9 +1,9 @@
 import { createEmitter, type Unsubscribe } from "@/core/shared/emitter";
 import { createStreamClockMapping } from "@/core/shared/stream-clock-mapping";
 
-import type { CancelTimer, Clock } from "../system/clock";
 import { type AudioDevice, TICK_INTERVAL_MS } from "./audio-device";
 import { type AudioOutput, createAudioOutput } from "./audio-output";
+import type { CancelTimer, Clock } from "../system/clock";
 
 /** Longer than a Bluetooth output takes to start. */
 const STALL_TIMEOUT_MS = 1000;

@@ -2,8 +2,8 @@ import type { AudioGraph, GraphNode, SampleBuffer, SourceGraphNode } from "./aud
 
 /** A source that is disconnected before the audio thread has finished it is never freed. */
 const RELEASE_DELAY_SECONDS = 0.1;
-/** Ahead of the largest hardware buffer, so that no part of a fade is skipped. */
-const FADE_DELAY_SECONDS = 0.1;
+/** Ahead of the largest hardware buffer, so that no part of a sound or a fade is skipped. */
+const START_DELAY_SECONDS = 0.1;
 const FADE_SECONDS = 0.04;
 
 export interface LoopOptions {
@@ -84,7 +84,7 @@ export function createAudioOutput(graph: AudioGraph): AudioOutput {
 
   function playFadedLoop(samples: Float32Array): () => void {
     const fadeNode = graph.createGain();
-    const startTime = graph.currentTime + FADE_DELAY_SECONDS;
+    const startTime = graph.currentTime + START_DELAY_SECONDS;
     fadeNode.gain.value = 0;
     fadeNode.gain.setValueAtTime(0, startTime);
     fadeNode.gain.linearRampToValueAtTime(1, startTime + FADE_SECONDS);
@@ -93,7 +93,7 @@ export function createAudioOutput(graph: AudioGraph): AudioOutput {
     const source = startSource(options, true, fadeNode);
 
     return () => {
-      const fadeOutTime = Math.max(graph.currentTime + FADE_DELAY_SECONDS, startTime + FADE_SECONDS);
+      const fadeOutTime = Math.max(graph.currentTime + START_DELAY_SECONDS, startTime + FADE_SECONDS);
       fadeNode.gain.setValueAtTime(1, fadeOutTime);
       fadeNode.gain.linearRampToValueAtTime(0, fadeOutTime + FADE_SECONDS);
       source.stopAtFrame(getFrame(fadeOutTime + FADE_SECONDS));
@@ -107,7 +107,7 @@ export function createAudioOutput(graph: AudioGraph): AudioOutput {
     createBuffer,
     startLoop: (options) => startSource(options, true, volumeNode),
     playOnce(samples) {
-      const startFrame = getFrame(graph.currentTime + FADE_DELAY_SECONDS);
+      const startFrame = getFrame(graph.currentTime + START_DELAY_SECONDS);
       startSource({ buffer: copyToBuffer(samples), startFrame, offsetFrameCount: 0 }, false, volumeNode);
     },
     playFadedLoop,

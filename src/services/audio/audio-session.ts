@@ -2,13 +2,13 @@ import { DEFAULT_SETTINGS, type OutputRoute, type Settings } from "@/core/settin
 import { createEmitter, type Unsubscribe } from "@/core/shared/emitter";
 
 import type { Services } from "../services";
-import type { CancelTimer, Clock } from "../system/clock";
 import { createAudioClock } from "./audio-clock";
 import type { AudioDeviceEvent } from "./audio-device";
 import type { AudioOutput } from "./audio-output";
 import { createBackgroundClock } from "./background-clock";
 import { type AudioUse, createDeviceController } from "./device-controller";
 import { createRouteMonitor } from "./route-monitor";
+import type { CancelTimer, Clock } from "../system/clock";
 
 /** The context stays on between takes: each start of the engine costs time and risks a failure. */
 const IDLE_TIMEOUT_MS = 5000;

@@ -34,11 +34,12 @@ export function createDeviceController(audioDevice: AudioDevice, audioClock: Aud
     return queue;
   }
 
-  async function applyBackgroundUse(title: string | null, mixWithOtherApps: boolean): Promise<void> {
-    const heldFocus = mixWithOtherApps ? "shared" : "exclusive";
-    const focus = title === null ? "none" : heldFocus;
+  function applyFocus(focus: AudioFocus): void {
     if (focus !== activeFocus) audioDevice.setFocus(focus);
     activeFocus = focus;
+  }
+
+  async function applyNotification(title: string | null): Promise<void> {
     if (title !== activeTitle) await audioDevice.setNotification(title);
     activeTitle = title;
   }
@@ -54,14 +55,20 @@ export function createDeviceController(audioDevice: AudioDevice, audioClock: Aud
   }
 
   return {
-    activateDevice: (uses, mixWithOtherApps) =>
-      enqueueTask(async () => {
-        const title = NOTIFICATION_TITLES.find(([use]) => uses.includes(use))?.[1] ?? null;
-        await applyBackgroundUse(title, mixWithOtherApps);
+    activateDevice(uses, mixWithOtherApps) {
+      const title = NOTIFICATION_TITLES.find(([use]) => uses.includes(use))?.[1] ?? null;
+      const heldFocus = mixWithOtherApps ? "shared" : "exclusive";
+      const activation = enqueueTask(async () => {
+        applyFocus(title === null ? "none" : heldFocus);
+        // The recording category ends with the tuner, not with the idle timeout.
         if (uses.length > 0 || activeCategory?.isRecording) {
           await applyCategory({ isRecording: uses.includes("tuner"), mixWithOtherApps });
         }
-      }),
+      });
+      // The sound neither waits for the notification nor fails with it. The next activation tries again.
+      enqueueTask(() => applyNotification(title)).catch(() => {});
+      return activation;
+    },
     deactivateDevice: () =>
       enqueueTask(async () => {
         activeCategory = null;

@@ -1,7 +1,7 @@
 import type { OutputRoute } from "@/core/settings/settings";
 
-import type { Clock } from "../system/clock";
 import type { AudioDevice } from "./audio-device";
+import type { Clock } from "../system/clock";
 
 /** Android reports no route changes. */
 const POLL_INTERVAL_MS = 2000;

@@ -1,8 +1,8 @@
 import { getClickFrame, getFrameCount, renderBars, SPLICE_GAP_MS } from "@/core/metronome/bar-renderer";
 import { getBarPattern, getClickIntervalMs, type Span } from "@/core/metronome/click-grid";
 
-import type { AudioOutput } from "../audio/audio-output";
 import type { ClickBank } from "./click-bank";
+import type { AudioOutput } from "../audio/audio-output";
 
 /** A loop is a whole number of frames. The longer it is, the slower it drifts from the grid. */
 const MIN_LOOP_DURATION_MS = 2000;

@@ -1,6 +1,6 @@
 import type { Services } from "../services";
-import type { CancelTimer } from "../system/clock";
 import type { TimelinePlayer } from "./timeline-player";
+import type { CancelTimer } from "../system/clock";
 
 /** Longer than the interval between two updates of the player. */
 const LOOKAHEAD_MS = 250;

@@ -1,16 +1,18 @@
-import { findNextSpan } from "@/core/metronome/click-grid";
+import { findNextSpan, getClickIntervalMs } from "@/core/metronome/click-grid";
 import type { Timeline } from "@/core/metronome/timeline";
 
-import type { AudioOutput } from "../audio/audio-output";
 import { type BarLoop, startBarLoop } from "./bar-loop";
 import type { ClickBank } from "./click-bank";
+import type { AudioOutput } from "../audio/audio-output";
 
 /** The JavaScript stall that a practice plan survives. Without a plan, the last loop repeats for ever. */
 const LOOKAHEAD_MS = 10_000;
 /** A cancelled source loads the audio thread until its start time, so a dial drag must not cancel many. */
 const MAX_NEW_LOOPS_PER_UPDATE = 4;
-/** Just under half of the shortest click interval. A correction smaller than this never doubles or drops a click. */
-const SPLICE_CLEARANCE_MS = 9;
+/** The distance that a splice keeps from a click. A smaller correction never doubles or drops one. */
+const MAX_SPLICE_CLEARANCE_MS = 50;
+/** Just under half of the shortest click interval. */
+const MIN_SPLICE_CLEARANCE_MS = 9;
 /** Rounding to frames alone moves a new loop by up to half a frame, and each repeat by as much again. */
 const MIN_TOLERANCE_FRAMES = 1.5;
 
@@ -34,19 +36,25 @@ function getNextClickTimeMs({ timeline, offsetMs }: ClickSchedule, timeMs: numbe
   return (findNextSpan(timeline, timeMs + offsetMs)?.startAt ?? Infinity) - offsetMs;
 }
 
+/** Returns `timeMs`, or a slightly later time if that is too close to a click of `schedule`. */
+function findClearTimeMs(schedule: ClickSchedule, timeMs: number): number {
+  const span = findNextSpan(schedule.timeline, timeMs + schedule.offsetMs);
+  if (span === null) return timeMs;
+  const clearanceMs = Math.min(MAX_SPLICE_CLEARANCE_MS, getClickIntervalMs(span.segment.settings) / 2);
+  const clickTimeMs = getNextClickTimeMs(schedule, timeMs - clearanceMs);
+  return clickTimeMs < timeMs + clearanceMs ? clickTimeMs + clearanceMs : timeMs;
+}
+
 /** Returns the audio clock time before which `previous` plays, and from which `next` does. */
 function getSpliceTimeMs(previous: ClickSchedule, next: ClickSchedule, nowMs: number): number {
   if (next.timeline.length === 0) return nowMs;
 
-  const earliestMs = nowMs + next.marginMs;
-  const nearestClickMs = getNextClickTimeMs(previous, earliestMs - SPLICE_CLEARANCE_MS);
-  const spliceMs =
-    nearestClickMs < earliestMs + SPLICE_CLEARANCE_MS ? nearestClickMs + SPLICE_CLEARANCE_MS : earliestMs;
-
-  // A change that falls within the margin, such as a stop, is still applied on time.
+  const clearTimeMs = findClearTimeMs(previous, nowMs + next.marginMs);
   const firstChange = next.timeline.find((segment) => !previous.timeline.includes(segment));
-  const changeMs = (firstChange?.startAt ?? Infinity) - next.offsetMs;
-  return changeMs < nowMs ? spliceMs : Math.max(nowMs, Math.min(spliceMs, changeMs - SPLICE_CLEARANCE_MS));
+  const changeTimeMs = (firstChange?.startAt ?? Infinity) - next.offsetMs;
+  if (changeTimeMs < nowMs) return clearTimeMs;
+  // A change that is due sooner, such as a stop, is still applied on time.
+  return Math.max(nowMs, Math.min(clearTimeMs, changeTimeMs - MIN_SPLICE_CLEARANCE_MS));
 }
 
 /** Plays a timeline as looping bar buffers, which the audio thread repeats with no help from JavaScript. */
@@ -97,9 +105,9 @@ export function createClickEngine(output: AudioOutput, clickBank: ClickBank): Cl
       loops = loops.filter(isUnfinished);
       replacedLoops = replacedLoops.filter(isUnfinished);
 
-      if (needsReplacement(schedule, nowMs)) replaceSchedule(schedule, nowMs);
       // After a stall longer than the lookahead, the clicks that were missed are skipped.
-      else scheduledUntilMs = Math.max(scheduledUntilMs, nowMs + schedule.marginMs);
+      scheduledUntilMs = Math.max(scheduledUntilMs, nowMs + schedule.marginMs);
+      if (needsReplacement(schedule, nowMs)) replaceSchedule(schedule, nowMs);
       startLoops(nowMs);
     },
   };

@@ -1,10 +1,10 @@
 import type { SoundId } from "@/core/metronome/click-sounds";
 
-import type { AudioDevice } from "../audio/audio-device";
-import type { AudioLease, AudioSession } from "../audio/audio-session";
 import { type ClickBank, loadClickBank } from "./click-bank";
 import { createClickEngine } from "./click-engine";
 import type { TimelinePlayer } from "./timeline-player";
+import type { AudioDevice } from "../audio/audio-device";
+import type { AudioLease, AudioSession } from "../audio/audio-session";
 
 /** Opens the audio for the click: the lease, the sounds and the engine. */
 export interface ClickOutput {

@@ -6,8 +6,8 @@ import { createEmitter, type Unsubscribe } from "@/core/shared/emitter";
 import { TICK_INTERVAL_MS } from "../audio/audio-device";
 import type { AudioSession } from "../audio/audio-session";
 import type { Services } from "../services";
-import type { CancelTimer } from "../system/clock";
 import type { ClickEngine } from "./click-engine";
+import type { CancelTimer } from "../system/clock";
 
 /** Hardware buffers last up to about 20 ms, and 90 ms on a locked iPhone. */
 const FOREGROUND_MARGIN_MS = 60;
@@ -27,7 +27,7 @@ export interface TimelinePlayer {
   attachEngine(engine: ClickEngine): void;
   getTimeline(): Timeline;
   setTimeline(timeline: Timeline): void;
-  /** Moves the timeline, in phase, to the clock that is `getOffsetMs()` ahead of the local one, or to the audio clock. */
+  /** Moves the timeline, in phase, to the clock `getOffsetMs()` ahead of the local one, or to the audio clock. */
   setSharedClock(getOffsetMs: (() => number) | null): void;
   setMuted(isMuted: boolean): void;
   /** The time on the timeline that is heard now. */
@@ -53,7 +53,7 @@ export function createTimelinePlayer(
   let timeline = SILENCE;
   let getSharedOffsetMs: (() => number) | null = null;
   let isMuted = false;
-  let anchor = { timeline, wallOffsetMs: 0, beatAnchor: SILENCE };
+  let anchor = { segments: SILENCE, wallOffsetMs: 0, beatAnchor: SILENCE };
   let cancelSegmentTimer: CancelTimer | undefined;
 
   /** The timeline's clock minus the local clock. */
@@ -111,9 +111,9 @@ export function createTimelinePlayer(
       const heardTimeMs = getHeardTimeMs();
       const wallOffsetMs = clock.getWallTimeMs() - heardTimeMs;
       const segments = pruneTimeline(timeline, heardTimeMs).slice(0, MAX_ANCHOR_SEGMENTS);
-      const hasSameSegments = segments[0] === anchor.timeline[0] && segments.at(-1) === anchor.timeline.at(-1);
+      const hasSameSegments = segments[0] === anchor.segments[0] && segments.at(-1) === anchor.segments.at(-1);
       if (!hasSameSegments || Math.abs(wallOffsetMs - anchor.wallOffsetMs) > ANCHOR_TOLERANCE_MS) {
-        anchor = { timeline: segments, wallOffsetMs, beatAnchor: shiftTimeline(segments, wallOffsetMs) };
+        anchor = { segments, wallOffsetMs, beatAnchor: shiftTimeline(segments, wallOffsetMs) };
       }
       return anchor.beatAnchor;
     },
