@@ -30,7 +30,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
   const styles = useStyles();
-  useOverlayRegistration(isOpen, onCancel);
+  const isTopmost = useOverlayRegistration(isOpen, onCancel);
   useEffect(() => {
     if (isOpen) Keyboard.dismiss();
   }, [isOpen]);
@@ -38,7 +38,7 @@ export function ConfirmDialog({
   if (!isOpen) return null;
   return (
     <Overlay>
-      <View aria-modal style={styles.overlay} onAccessibilityEscape={onCancel}>
+      <View aria-modal={isTopmost} aria-hidden={!isTopmost} style={styles.overlay} onAccessibilityEscape={onCancel}>
         <Pressable aria-hidden focusable={false} style={StyleSheet.absoluteFill} onPress={onCancel} />
         <ScrollView
           role="alertdialog"

@@ -6,52 +6,58 @@ import {
   useContext,
   useEffect,
   useEffectEvent,
+  useId,
   useState,
 } from "react";
 import { BackHandler, StyleSheet, View } from "react-native";
 
-const IsOverlayOpenContext = createContext(false);
-const SetOverlayCountContext = createContext<(update: (count: number) => number) => void>(() => {});
+const TopmostOverlayIdContext = createContext<string | undefined>(undefined);
+const SetOverlayIdsContext = createContext<(update: (ids: string[]) => string[]) => void>(() => {});
 
 /** Draws sheets and dialogs above `children`, which it hides from screen readers meanwhile. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
-  const [overlayCount, setOverlayCount] = useState(0);
-  const isOverlayOpen = overlayCount > 0;
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
   return (
-    <SetOverlayCountContext value={setOverlayCount}>
-      <IsOverlayOpenContext value={isOverlayOpen}>
+    <SetOverlayIdsContext value={setOverlayIds}>
+      <TopmostOverlayIdContext value={overlayIds.at(-1)}>
         <PortalProvider>
           {/* Without collapsable={false}, a change of aria-hidden would reattach every native child. */}
-          <View aria-hidden={isOverlayOpen} collapsable={false} style={styles.content}>
+          <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.content}>
             {children}
           </View>
         </PortalProvider>
-      </IsOverlayOpenContext>
-    </SetOverlayCountContext>
+      </TopmostOverlayIdContext>
+    </SetOverlayIdsContext>
   );
 }
 
 export function useIsOverlayOpen(): boolean {
-  return useContext(IsOverlayOpenContext);
+  return useContext(TopmostOverlayIdContext) !== undefined;
 }
 
-/** While `isOpen`, counts the caller as an overlay and gives it Android's back button. The newest one receives it. */
-export function useOverlayRegistration(isOpen: boolean, onBackPress: () => void): void {
-  const setOverlayCount = useContext(SetOverlayCountContext);
+/**
+ * While `isOpen`, registers the caller as an overlay. Returns true while it is the topmost one, which alone receives
+ * Android's back button and must alone be visible to screen readers.
+ */
+export function useOverlayRegistration(isOpen: boolean, onBackPress: () => void): boolean {
+  const id = useId();
+  const setOverlayIds = useContext(SetOverlayIdsContext);
   const handleBackPress = useEffectEvent(onBackPress);
 
   useEffect(() => {
     if (!isOpen) return;
-    setOverlayCount((count) => count + 1);
+    setOverlayIds((ids) => [...ids, id]);
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       handleBackPress();
       return true;
     });
     return () => {
-      setOverlayCount((count) => count - 1);
+      setOverlayIds((ids) => ids.filter((otherId) => otherId !== id));
       subscription.remove();
     };
-  }, [isOpen, setOverlayCount]);
+  }, [id, isOpen, setOverlayIds]);
+
+  return useContext(TopmostOverlayIdContext) === id;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, View } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { z } from "zod";
 
@@ -31,9 +31,11 @@ function NamePrompt({ onSubmit }) {
 async function openSheet(onSubmit = jest.fn()) {
   render(
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <OverlayProvider>
-        <NamePrompt onSubmit={onSubmit} />
-      </OverlayProvider>
+      <View>
+        <OverlayProvider>
+          <NamePrompt onSubmit={onSubmit} />
+        </OverlayProvider>
+      </View>
     </SafeAreaInsetsContext>,
   );
   await pressControl("Rename");

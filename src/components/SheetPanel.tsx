@@ -64,7 +64,7 @@ export function SheetPanel({
     else onClose();
   }
 
-  useOverlayRegistration(isOpen, requestClose);
+  const isTopmost = useOverlayRegistration(isOpen, requestClose);
   // The library reports the end of any closing animation. Only one that the user's drag started is a dismissal.
   const reportDismissal = useEffectEvent(() => isOpen && onClose());
   useEffect(() => {
@@ -73,8 +73,9 @@ export function SheetPanel({
 
   return (
     <View
-      aria-modal={isOpen}
-      aria-hidden={!isOpen}
+      aria-modal={isTopmost}
+      aria-hidden={!isTopmost}
+      collapsable={false}
       style={[styles.overlay, !isOpen && styles.closingOverlay]}
       onAccessibilityEscape={requestClose}
     >

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
+import { Profiler } from "react";
 
 import { AppProviders } from "@/features/shell/AppProviders";
 import { type AppStores, createAppStores, loadStartupData } from "@/stores/app-stores";
@@ -14,19 +15,24 @@ export interface TestApp {
 interface RenderAppOptions {
   services?: FakeServices;
   initialUrl?: string;
+  /** Called for each React commit. */
+  onRender?: () => void;
 }
 
 /** Starts the whole app on its real routes, as `Root` does. */
 export async function renderApp({
   services = createFakeServices(),
   initialUrl = "/",
+  onRender = () => {},
 }: RenderAppOptions = {}): Promise<TestApp> {
   const stores = createAppStores(services);
   await loadStartupData(stores);
   // expo-router's renderRouter would reinstall the fake timers, and so drop those that the fakes have started.
   render(
     <AppProviders services={services} stores={stores}>
-      <ExpoRoot context={getMockContext("./app")} location={initialUrl} />
+      <Profiler id="app" onRender={onRender}>
+        <ExpoRoot context={getMockContext("./app")} location={initialUrl} />
+      </Profiler>
     </AppProviders>,
   );
   await advanceTime(0);

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { StackScreen } from "@/components/StackScreen";
+import { BackupSection } from "@/features/backup/BackupSection";
 import { SPACING } from "@/theme/metrics";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactElement {
         </View>
         <View style={[styles.column, hasTwoColumns && styles.halfColumn]}>
           <ScreenSection />
+          <BackupSection />
           <AboutSection />
         </View>
       </ScrollView>
