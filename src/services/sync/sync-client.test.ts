@@ -133,6 +133,7 @@ describe("drops", () => {
   test("a network that returns is tried at once", async () => {
     const { member } = await startSession();
     member.link.blackhole();
+    member.services.network.setOnline(false);
     await clock.advanceTime(12_000);
 
     member.link.restore();

@@ -7,7 +7,7 @@ import {
   type Role,
   type StateMessage,
 } from "@/core/sync/protocol";
-import { getRetryDelayMs } from "@/core/sync/retry-delay";
+import { createReconnectSchedule } from "@/core/sync/reconnect-schedule";
 import { createSharedClock } from "@/core/sync/shared-clock";
 import { addState, getCurrentStates } from "@/core/sync/state-history";
 
@@ -20,8 +20,8 @@ import {
   type SyncConnection,
 } from "./sync-connection";
 
-/** One attempt starts this long before the 30 s or 60 s limit, whatever the backoff or a hanging attempt would do. */
-const FINAL_ATTEMPT_MARGIN_MS = 900;
+/** The server answers a `resume` with `rate-limited` only if the token is bad too. */
+const TOKEN_REJECTIONS: readonly ErrorReason[] = ["invalid-token", "session-not-found", "rate-limited"];
 
 /** Why hosting or joining failed. */
 export type ConnectFailure = "unreachable" | "session-not-found" | "rate-limited";
@@ -63,16 +63,16 @@ export function startSyncClient(options: SyncClientOptions): SyncClient {
   const { services, subscribeToTick, role, listeners } = options;
   const { getMonotonicTimeMs } = services.clock;
   const sharedClock = createSharedClock();
+  const reconnectSchedule = createReconnectSchedule();
+  const timeoutMs = role === "leader" ? LEADER_TIMEOUT_MS : MEMBER_TIMEOUT_MS;
+  /** A `resume` from the time that the session is first entered. */
   let request = options.request;
   let connection: SyncConnection | null = null;
   let isLive = false;
   let lastFrameTimeMs = getMonotonicTimeMs();
-  let attemptStartTimeMs = lastFrameTimeMs;
-  let retryTimeMs = Infinity;
-  let failureCount = 0;
   let states: StateMessage[] = [];
-  /** True once a leader has reconnected: its own states are then newer than those that the server replays. */
-  let ignoresReplay = false;
+  /** True once a leader has dropped: its own states are then newer than those that the server replays. */
+  let ownsStates = false;
 
   function getSharedTimeMs(): number {
     const timeMs = getMonotonicTimeMs();
@@ -87,8 +87,7 @@ export function startSyncClient(options: SyncClientOptions): SyncClient {
 
   function openConnection(): void {
     closeConnection();
-    attemptStartTimeMs = getMonotonicTimeMs();
-    retryTimeMs = Infinity;
+    reconnectSchedule.recordAttempt(getMonotonicTimeMs());
     connection = openSyncConnection({
       services,
       sharedClock,
@@ -117,9 +116,8 @@ export function startSyncClient(options: SyncClientOptions): SyncClient {
   function handleReady(credentials: SessionCredentials): void {
     request = { type: "resume", ...credentials };
     isLive = true;
-    retryTimeMs = Infinity;
-    failureCount = 0;
-    if (ignoresReplay) {
+    reconnectSchedule.recordSuccess();
+    if (ownsStates) {
       // States sent into a half-open socket never arrived.
       for (const state of getCurrentStates(states, getSharedTimeMs())) connection?.sendMessage(state);
     }
@@ -129,23 +127,21 @@ export function startSyncClient(options: SyncClientOptions): SyncClient {
   function handleDrop(): void {
     if (request.type !== "resume") return failConnect("unreachable");
     closeConnection();
-    ignoresReplay ||= isLive && role === "leader";
+    ownsStates ||= isLive && role === "leader";
     isLive = false;
-    failureCount += 1;
-    retryTimeMs = getMonotonicTimeMs() + getRetryDelayMs(failureCount, services.random.getFraction());
+    reconnectSchedule.recordFailure(getMonotonicTimeMs(), services.random.getFraction());
     listeners.onReconnecting();
   }
 
   function handleError(reason: ErrorReason): void {
-    if (isLive) return listeners.onStateRefused();
-    if (request.type === "resume") {
-      return reason === "invalid-token" || reason === "session-not-found" ? endSession("token-rejected") : handleDrop();
-    }
-    failConnect(reason === "session-not-found" || reason === "rate-limited" ? reason : "unreachable");
+    if (isLive) listeners.onStateRefused();
+    else if (request.type === "resume" && TOKEN_REJECTIONS.includes(reason)) endSession("token-rejected");
+    else if (reason === "session-not-found" || reason === "rate-limited") failConnect(reason);
+    else handleDrop();
   }
 
   function handleState(state: StateMessage): void {
-    if (ignoresReplay) return;
+    if (ownsStates) return;
     states = addState(states, state, getSharedTimeMs());
     listeners.onState(state);
   }
@@ -159,21 +155,15 @@ export function startSyncClient(options: SyncClientOptions): SyncClient {
 
   function handleTick(): void {
     const timeMs = getMonotonicTimeMs();
-    const timeoutMs = role === "leader" ? LEADER_TIMEOUT_MS : MEMBER_TIMEOUT_MS;
     const deadlineMs = (connection?.getLastFrameTimeMs() ?? lastFrameTimeMs) + timeoutMs;
-    const finalAttemptTimeMs = deadlineMs - FINAL_ATTEMPT_MARGIN_MS;
-    const isFinalAttemptDue = !isLive && timeMs >= finalAttemptTimeMs && attemptStartTimeMs < finalAttemptTimeMs;
-    if (request.type !== "resume") connection?.handleTick();
-    else if (timeMs > deadlineMs) endSession("connection-lost");
-    else if (isFinalAttemptDue || timeMs >= retryTimeMs) openConnection();
+    if (request.type === "resume" && timeMs > deadlineMs) endSession("connection-lost");
+    else if (reconnectSchedule.isAttemptDue(timeMs, deadlineMs)) openConnection();
     else connection?.handleTick();
   }
 
   const subscriptions = [
     subscribeToTick(handleTick),
-    services.network.subscribe((isOnline) => {
-      if (isOnline && failureCount > 0) retryTimeMs = getMonotonicTimeMs();
-    }),
+    services.network.subscribe(reconnectSchedule.recordNetworkState),
     // The monotonic clock may have stopped while the device slept.
     services.appLifecycle.subscribe((isInForeground) => {
       if (isInForeground) sharedClock.restartEstimate();
