@@ -35,7 +35,8 @@ const STOP_EVENTS = ["playbackNotificationStop", "playbackNotificationPause", "p
 const FOCUS_TYPES = { none: false, shared: "gainTransientMayDuck", exclusive: "gain" } as const;
 
 // iOS port types, then Android's names. The library has only numbers for LE Audio (26, 27) and USB (11, 22).
-const BLUETOOTH_OUTPUT_PATTERN = /^Bluetooth|^AirPlay$|^Other \((26|27)\)$/;
+// Android's "Bluetooth SCO", such as a watch, carries only calls.
+const BLUETOOTH_OUTPUT_PATTERN = /^Bluetooth(?! SCO)|^AirPlay$|^Other \((26|27)\)$/;
 const WIRED_OUTPUT_PATTERN = /^(Headphones|LineOut|USBAudio)$|^Wired |^Other \((11|22)\)$/;
 
 async function detectOutputRoute(): Promise<OutputRoute> {

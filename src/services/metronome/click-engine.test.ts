@@ -2,11 +2,10 @@ import fc from "fast-check";
 
 import { SOUND_IDS } from "@/core/metronome/click-sounds";
 import { SUBDIVISIONS } from "@/core/metronome/metronome-settings";
-import { EMPTY_PRACTICE_PLAN } from "@/core/metronome/practice-plan";
 import { createVirtualClock } from "@test/fakes/virtual-clock";
 import { createMetronomeHarness, getIntervalsMs } from "@test/support/metronome-harness";
+import { buildSettings } from "@test/support/timeline-builder";
 
-const withPlan = (plan) => ({ practice: { ...EMPTY_PRACTICE_PLAN, ...plan } });
 const roundLevel = ({ level }) => Number(level.toFixed(2));
 
 function getMaxGridErrorMs(onsets, intervalMs) {
@@ -48,7 +47,7 @@ describe("timing", () => {
 
   test("keeps a practice plan on the grid through a 5 s JavaScript stall", async () => {
     const { startClick, advanceTime, audioDevice, services, getClickOffsetsMs } = await createMetronomeHarness();
-    await startClick({ beatsPerBar: 2, ...withPlan({ mutedBarCycle: { audibleBars: 1, mutedBars: 1 } }) });
+    await startClick(buildSettings({ beatsPerBar: 2, mutedBarCycle: { audibleBars: 1, mutedBars: 1 } }));
 
     services.clock.suspendTimers();
     audioDevice.isTickBlocked = true;
@@ -59,7 +58,7 @@ describe("timing", () => {
 
   test("returns in phase, with no burst, after a stall longer than the lookahead", async () => {
     const { startClick, advanceTime, audioDevice, services, getClickOffsetsMs } = await createMetronomeHarness();
-    await startClick({ beatsPerBar: 2, ...withPlan({ mutedBarCycle: { audibleBars: 1, mutedBars: 1 } }) });
+    await startClick(buildSettings({ beatsPerBar: 2, mutedBarCycle: { audibleBars: 1, mutedBars: 1 } }));
     services.clock.suspendTimers();
     audioDevice.isTickBlocked = true;
     await advanceTime(20_200);
@@ -94,7 +93,7 @@ describe("timing", () => {
   test("runs a speed trainer and its stop condition with the screen locked", async () => {
     const { startClick, advanceTime, audioDevice, services, getState } = await createMetronomeHarness();
     const tempoRamp = { endBpm: 120, stepBpm: 20, intervalBars: 8 };
-    await startClick({ bpm: 80, ...withPlan({ tempoRamp, stopCondition: { unit: "bars", count: 30 } }) });
+    await startClick(buildSettings({ bpm: 80, tempoRamp, stopCondition: { unit: "bars", count: 30 } }));
 
     services.appLifecycle.setInForeground(false);
     services.clock.suspendTimers();
@@ -222,7 +221,7 @@ describe("sounds", () => {
 
   test("plays the count-in with its own sound and without subdivisions", async () => {
     const { startClick, advanceTime, audioDevice, getClickOffsetsMs } = await createMetronomeHarness();
-    await startClick({ beatsPerBar: 2, subdivision: "eighth", ...withPlan({ countInBars: 1 }) });
+    await startClick(buildSettings({ beatsPerBar: 2, subdivision: "eighth", countInBars: 1 }));
     await advanceTime(1600);
 
     const [countInDownbeat, , downbeat] = audioDevice.getClickOnsets();
