@@ -1,21 +1,25 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { getAnimatedStyle } from "react-native-reanimated";
 
 import { COLORS } from "@/theme/colors";
-import { getClickIntervalsMs, getShownBpm, setTempo } from "@test/support/metronome-actions";
+import {
+  advanceToTime,
+  flushFrameCallbacks,
+  getClickIntervalsMs,
+  getOrbLightStyle,
+  getShownBpm,
+  setTempo,
+  startPlayback,
+} from "@test/support/metronome-actions";
 import { advanceTime, pressControl, renderApp } from "@test/support/render-app";
 
 async function playTriplets() {
-  const app = await renderApp();
+  const { services } = await renderApp();
   await pressControl("Subdivision, None");
   await pressControl("Triplets", "radio");
-  await pressControl("Play");
-  return app;
+  return { services, startTimeMs: await startPlayback(services) };
 }
 
-function getOrbLightStyle(beatNumber) {
-  return getAnimatedStyle(screen.getByTestId(`orb-light-${beatNumber}`, { includeHiddenElements: true }));
-}
+afterEach(flushFrameCallbacks);
 
 test("check 1, tempo range: a typed 700 is clamped to 600, and the clicks come every 100 ms", async () => {
   const { services } = await renderApp();
@@ -30,13 +34,13 @@ test("check 1, tempo range: a typed 700 is clamped to 600, and the clicks come e
 
 test("check 2, triplets: each beat of 500 ms has three clicks", async () => {
   const { services } = await playTriplets();
-  await advanceTime(2500);
+  await advanceTime(2000);
   expect(getClickIntervalsMs(services).slice(0, 12)).toEqual(Array(12).fill(166.7));
 });
 
 test("check 2, triplets: beat 1 is the loudest click of its bar", async () => {
   const { services } = await playTriplets();
-  await advanceTime(2500);
+  await advanceTime(2000);
 
   const [downbeatLevel, ...otherLevels] = services.audioDevice
     .getClickOnsets()
@@ -47,12 +51,10 @@ test("check 2, triplets: beat 1 is the loudest click of its bar", async () => {
   expect(downbeatLevel).toBeGreaterThan(Math.max(...otherLevels));
 });
 
-test("check 2, triplets: the first orb lights in the accent colour with the first click", async () => {
-  const { services } = await playTriplets();
-  await advanceTime(600);
-  const [firstClick] = services.audioDevice.getClickOnsets();
+test("check 2, triplets: the first orb lights in the accent colour on beat 1", async () => {
+  const { startTimeMs } = await playTriplets();
 
-  await advanceTime(firstClick.timeMs + 2050 - performance.now());
+  await advanceToTime(startTimeMs + 2030);
 
   expect(getOrbLightStyle(1)).toMatchObject({ backgroundColor: COLORS.light.primary, opacity: expect.closeTo(1) });
   expect(getOrbLightStyle(2)).toMatchObject({ backgroundColor: COLORS.light.foregroundHigh, opacity: 0 });

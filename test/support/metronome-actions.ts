@@ -1,7 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { getAnimatedStyle } from "react-native-reanimated";
 
 import type { FakeServices } from "@test/fakes/fake-services";
 
+import { getIntervalsMs } from "./metronome-harness";
 import { advanceTime, pressControl } from "./render-app";
 
 /** Longer than a sheet's closing animation. */
@@ -36,6 +38,30 @@ export async function closeSheet(): Promise<void> {
 
 /** Returns the intervals between the clicks in the rendered audio, to 0.1 ms. */
 export function getClickIntervalsMs(services: FakeServices): number[] {
-  const timesMs = services.audioDevice.getClickOnsets().map(({ timeMs }) => timeMs);
-  return timesMs.slice(1).map((timeMs, index) => Math.round(10 * (timeMs - (timesMs[index] ?? NaN))) / 10);
+  return getIntervalsMs(services.audioDevice.getClickOnsets()).map((intervalMs) => Number(intervalMs.toFixed(1)));
+}
+
+export function getOrbLightStyle(beatNumber: number): ReturnType<typeof getAnimatedStyle> {
+  return getAnimatedStyle(screen.getByTestId(`orb-light-${beatNumber}`, { includeHiddenElements: true }));
+}
+
+/** Presses Play and returns the reference time at which the first click is heard, which is then in the past. */
+export async function startPlayback(services: FakeServices): Promise<number> {
+  await pressControl("Play");
+  await advanceTime(300);
+  const [firstClick] = services.audioDevice.getClickOnsets();
+  if (firstClick === undefined) throw new Error("No click within 300 ms of Play");
+  return firstClick.timeMs;
+}
+
+export function advanceToTime(referenceTimeMs: number): Promise<void> {
+  return advanceTime(referenceTimeMs - performance.now());
+}
+
+/**
+ * For `afterEach`. Reanimated unregisters a frame callback on a timer. If the next test's fake timers discard that
+ * timer, the frame loop never starts again.
+ */
+export function flushFrameCallbacks(): void {
+  jest.advanceTimersByTime(1);
 }

@@ -1,7 +1,7 @@
-import { LinearGradient } from "expo-linear-gradient";
-import type { ReactElement } from "react";
+import { type ReactElement, useId } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 
 import { RADII } from "@/theme/metrics";
 import { useColors } from "@/theme/theme-context";
@@ -9,6 +9,8 @@ import { useColors } from "@/theme/theme-context";
 import { BALL_DIAMETER_RATIO, type CueStyle, getCueFrame, isBeatVisible, isDownbeatNext } from "./beat-motion";
 import type { OrbLayout } from "./orb-layout";
 import type { SharedBeatPosition } from "./useBeatPosition";
+
+const RING_WIDTH = 2.5;
 
 interface BeatCueProps {
   cueStyle: CueStyle;
@@ -54,25 +56,29 @@ function CueShape({ cueStyle, orbDiameter, color }: CueShapeProps): ReactElement
   if (cueStyle === "bounce") {
     return <View style={[styles.circle, { width: orbDiameter * BALL_DIAMETER_RATIO, backgroundColor: color }]} />;
   }
-  if (cueStyle === "sweep") {
-    return (
-      <View style={[styles.line, { height: 1.2 * orbDiameter, backgroundColor: color }]}>
-        <LinearGradient
-          colors={[`${color}00`, `${color}38`]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 0 }}
-          style={[styles.trail, { width: 0.5 * orbDiameter }]}
-        />
-      </View>
-    );
-  }
-  return <View style={[styles.circle, styles.ring, { width: orbDiameter, borderColor: color }]} />;
+  if (cueStyle === "sweep") return <SweepLine height={1.2 * orbDiameter} color={color} />;
+  return <View style={[styles.circle, styles.ring, { width: orbDiameter + 2 * RING_WIDTH, borderColor: color }]} />;
+}
+
+/** A line through the centre of a square, with a glow behind it. */
+function SweepLine({ height, color }: { height: number; color: string }): ReactElement {
+  const gradientId = useId();
+  return (
+    <Svg width={height} height={height} viewBox="0 0 100 100">
+      <Defs>
+        <RadialGradient id={gradientId} cx={50} cy={50} r={50} gradientUnits="userSpaceOnUse">
+          <Stop offset={0} stopColor={color} stopOpacity={0.5} />
+          <Stop offset={1} stopColor={color} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Rect width={50} height={100} fill={`url(#${gradientId})`} />
+      <Rect x={48.5} width={3} height={100} rx={1.5} fill={color} />
+    </Svg>
+  );
 }
 
 const styles = StyleSheet.create({
   cue: { position: "absolute", alignItems: "center", justifyContent: "center", pointerEvents: "none" },
   circle: { aspectRatio: 1, borderRadius: RADII.full },
-  ring: { borderWidth: 2.5 },
-  line: { width: 3, borderRadius: RADII.full },
-  trail: { position: "absolute", top: 1, bottom: 1, right: "100%" },
+  ring: { borderWidth: RING_WIDTH },
 });

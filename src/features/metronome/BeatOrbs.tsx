@@ -1,5 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { type ReactElement, useMemo } from "react";
+import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion } from "react-native-reanimated";
 import { useShallow } from "zustand/react/shallow";
 
@@ -15,6 +16,8 @@ import { useBeatPosition } from "./useBeatPosition";
 import { useMeasuredSize } from "./useMeasuredSize";
 
 const NEXT_ACCENTS: Record<Accent, Accent> = { accent: "normal", normal: "mute", mute: "accent" };
+/** The touch targets reach into the gutter, which fits seven in a row at 320 pt and eight at 375 pt. */
+const OVERHANG = 10;
 const MUTED_BAR_OPACITY = 0.15;
 
 interface BeatOrbsProps {
@@ -32,7 +35,10 @@ export function BeatOrbs({ height }: BeatOrbsProps): ReactElement {
   const cueStyle = useReducedMotion() ? "fade" : orbStyle;
   const position = useBeatPosition(useIsFocused());
   const windowLayout = useWindowLayout();
-  const [{ width }, handleLayout] = useMeasuredSize({ width: windowLayout.width - 2 * windowLayout.gutter, height });
+  const [{ width }, handleLayout] = useMeasuredSize({
+    width: windowLayout.width - 2 * (windowLayout.gutter - OVERHANG),
+    height,
+  });
   // A new layout restarts every animated style that reads it.
   const layout = useMemo(() => getOrbLayout(accents, { width, height }), [accents, width, height]);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: position.get()?.isMutedBar ? MUTED_BAR_OPACITY : 1 }));
@@ -42,7 +48,7 @@ export function BeatOrbs({ height }: BeatOrbsProps): ReactElement {
   }
 
   return (
-    <Animated.View style={[{ alignSelf: "stretch", height: layout.height }, animatedStyle]} onLayout={handleLayout}>
+    <Animated.View style={[styles.container, { height: layout.height }, animatedStyle]} onLayout={handleLayout}>
       <BeatCue cueStyle={cueStyle} layout={layout} position={position} isForDownbeat />
       <BeatCue cueStyle={cueStyle} layout={layout} position={position} isForDownbeat={false} />
       {layout.orbs.map((orb, beatIndex) => (
@@ -60,3 +66,7 @@ export function BeatOrbs({ height }: BeatOrbsProps): ReactElement {
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { alignSelf: "stretch", marginHorizontal: -OVERHANG },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/Chip";
 import { RowGroup } from "@/components/RowGroup";
@@ -10,6 +10,7 @@ import { findGrouping, getGroupingAccents, getGroupings } from "@/core/metronome
 import { formatMeter } from "@/core/metronome/labels";
 import { BEAT_UNITS, MAX_BEATS_PER_BAR, MIN_BEATS_PER_BAR } from "@/core/metronome/metronome-settings";
 import { useMetronomeStore } from "@/stores/store-hooks";
+import { SPACING } from "@/theme/metrics";
 
 import { StepperRow } from "./StepperRow";
 
@@ -25,6 +26,7 @@ const COMMON_METERS: Meter[] = [
   { beatsPerBar: 9, beatUnit: 8 },
   { beatsPerBar: 12, beatUnit: 8 },
 ];
+const CHIP_GAP = 6;
 const BEAT_UNIT_OPTIONS = BEAT_UNITS.map((value) => ({ value, label: String(value) }));
 
 export function MeterEditor(): ReactElement {
@@ -67,7 +69,13 @@ export function MeterEditor(): ReactElement {
         />
       </Section>
       <Section title="Grouping" footnote="Accents the first beat of each group. For any other pattern, tap the orbs.">
-        <View style={styles.chips}>
+        {/* One row at all times: a sheet that changed its height would move the stepper from under a finger. */}
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.groupings}
+          contentContainerStyle={styles.groupingRow}
+        >
           {getGroupings(settings.beatsPerBar).map((grouping, index) => (
             <Chip
               key={grouping}
@@ -76,14 +84,16 @@ export function MeterEditor(): ReactElement {
               onPress={() => updateSettings({ accents: getGroupingAccents(grouping) })}
             />
           ))}
-        </View>
+        </ScrollView>
       </Section>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: CHIP_GAP },
+  groupings: { marginHorizontal: -SPACING.md },
+  groupingRow: { gap: CHIP_GAP, paddingHorizontal: SPACING.md },
   // Two even rows of five.
   meterChip: { flexGrow: 1, minWidth: "17%" },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { Section } from "@/components/Section";
 import { clamp } from "@/core/shared/clamp";
-import { useMetronomeStore } from "@/stores/store-hooks";
+import { useMetronomeStore, usePresetStore } from "@/stores/store-hooks";
 import { SPACING } from "@/theme/metrics";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
@@ -10,6 +11,7 @@ import { BeatOrbs } from "./BeatOrbs";
 import { FollowerBanner } from "./FollowerBanner";
 import { MetronomeSummary } from "./MetronomeSummary";
 import { PlaybackStatus } from "./PlaybackStatus";
+import { PracticeCards } from "./PracticeCards";
 import { PresetChips } from "./PresetChips";
 import { PresetList } from "./PresetList";
 import type { SheetName } from "./sheet-selection";
@@ -23,19 +25,19 @@ interface LayoutProps {
 
 export function PortraitLayout({ hasPresetRow, onOpenSheet }: LayoutProps & { hasPresetRow: boolean }): ReactElement {
   const { height, gutter } = useWindowLayout();
+  const isCompact = useIsCompact();
   const isLocked = useMetronomeStore((state) => state.isLocked);
   return (
-    <>
-      <ScrollingColumn gutter={gutter}>
-        {isLocked ? <FollowerBanner /> : hasPresetRow && <PresetChips onOpenSheet={onOpenSheet} />}
-        <BeatOrbs height={clamp(0.22 * height - 50, 72, 220)} />
+    <View style={[styles.portraitColumn, { paddingHorizontal: gutter }]}>
+      <ScrollingColumn>
+        {(isLocked || hasPresetRow) && <PresetRow onOpenSheet={onOpenSheet} />}
+        <BeatOrbs height={clamp(0.2 * height - 44, 72, 220)} />
+        <View style={{ height: isCompact ? SPACING.xxs : SPACING.sm }} />
         <TempoDial onPressTempo={() => onOpenSheet("tempo")} />
-        <PlaybackStatus />
       </ScrollingColumn>
-      <View style={{ paddingHorizontal: gutter }}>
-        <MainControls onOpenSheet={onOpenSheet} />
-      </View>
-    </>
+      <PlaybackStatus />
+      <MainControls onOpenSheet={onOpenSheet} />
+    </View>
   );
 }
 
@@ -43,39 +45,45 @@ export function PortraitLayout({ hasPresetRow, onOpenSheet }: LayoutProps & { ha
 export function LandscapeLayout({ onOpenSheet }: LayoutProps): ReactElement {
   const { gutter } = useWindowLayout();
   return (
-    <View style={styles.columns}>
-      <ScrollingColumn gutter={gutter}>
+    <View style={[styles.columns, { paddingHorizontal: gutter, gap: gutter }]}>
+      <View style={styles.dialColumn}>
         <PresetRow onOpenSheet={onOpenSheet} />
         <TempoDial onPressTempo={() => onOpenSheet("tempo")} />
-      </ScrollingColumn>
+      </View>
       <View style={styles.flexible}>
-        <ScrollingColumn gutter={gutter}>
-          <BeatOrbs height={88} />
-          <PlaybackStatus />
+        <ScrollingColumn>
+          <BeatOrbs height={96} />
         </ScrollingColumn>
-        <View style={{ paddingHorizontal: gutter }}>
-          <MainControls onOpenSheet={onOpenSheet} />
-        </View>
+        <PlaybackStatus />
+        <MainControls onOpenSheet={onOpenSheet} />
       </View>
     </View>
   );
 }
 
-/** A tablet in landscape has room to list the presets beside the dial. */
+/** A tablet in landscape has room for the presets and the practice tools beside the dial. */
 export function WideLayout({ onOpenSheet }: LayoutProps): ReactElement {
   const { gutter } = useWindowLayout();
+  const hasPresets = usePresetStore((state) => state.presets.length > 0);
   return (
-    <View style={styles.columns}>
-      <ScrollingColumn gutter={gutter}>
+    <View style={[styles.columns, { paddingHorizontal: gutter, gap: gutter }]}>
+      <View style={[styles.flexible, styles.beatColumn]}>
         <BeatOrbs height={190} />
         <TempoDial onPressTempo={() => onOpenSheet("tempo")} />
         <PlaybackStatus />
-      </ScrollingColumn>
-      <View style={[styles.sidePanel, { marginRight: gutter }]}>
-        <PresetRow onOpenSheet={onOpenSheet} />
-        <ScrollingColumn gutter={0}>
-          <PresetList />
-        </ScrollingColumn>
+      </View>
+      <View style={styles.sidePanel}>
+        <PresetChips onOpenSheet={onOpenSheet} />
+        <ScrollView contentContainerStyle={styles.sections}>
+          {hasPresets && (
+            <Section title="Presets">
+              <PresetList />
+            </Section>
+          )}
+          <Section title="Practice">
+            <PracticeCards />
+          </Section>
+        </ScrollView>
         <MainControls onOpenSheet={onOpenSheet} />
       </View>
     </View>
@@ -87,14 +95,10 @@ function PresetRow({ onOpenSheet }: LayoutProps): ReactElement {
   return isLocked ? <FollowerBanner /> : <PresetChips onOpenSheet={onOpenSheet} />;
 }
 
-/** Scrolls only when sixteen beats or large text do not fit. */
-function ScrollingColumn({ gutter, children }: { gutter: number; children: ReactNode }): ReactElement {
+/** Scrolls only when many beats or large text do not fit. */
+function ScrollingColumn({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView
-      style={styles.flexible}
-      contentContainerStyle={[styles.scrollContent, { paddingHorizontal: gutter }]}
-      alwaysBounceVertical={false}
-    >
+    <ScrollView style={styles.scrollView} contentContainerStyle={styles.scrollContent} alwaysBounceVertical={false}>
       {children}
     </ScrollView>
   );
@@ -112,8 +116,14 @@ function MainControls({ onOpenSheet }: LayoutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  portraitColumn: { flex: 1, width: "100%", maxWidth: 760, alignSelf: "center" },
   columns: { flex: 1, flexDirection: "row" },
   flexible: { flex: 1 },
-  scrollContent: { flexGrow: 1 },
+  dialColumn: { flex: 1, paddingBottom: SPACING.xs },
+  beatColumn: { gap: SPACING.sm, paddingBottom: SPACING.xs },
   sidePanel: { width: 380, gap: SPACING.sm },
+  sections: { gap: SPACING.md },
+  // A scroll view clips, so it reaches into the gutter, where the ring of the first orb begins.
+  scrollView: { flex: 1, marginHorizontal: -SPACING.md },
+  scrollContent: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

@@ -35,7 +35,7 @@ export function MetronomeScreen(): ReactElement {
 
   function renderLayout(): ReactElement {
     if (isLow) return <LandscapeLayout onOpenSheet={setSheetName} />;
-    if (widthClass === "wide") return <WideLayout onOpenSheet={setSheetName} />;
+    if (widthClass === "wide" && !isLocked) return <WideLayout onOpenSheet={setSheetName} />;
     return <PortraitLayout hasPresetRow={hasPresetRow} onOpenSheet={setSheetName} />;
   }
 

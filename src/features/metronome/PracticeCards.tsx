@@ -3,6 +3,7 @@ import ListOrdered from "lucide-react-native/icons/list-ordered";
 import Timer from "lucide-react-native/icons/timer";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { RowGroup } from "@/components/RowGroup";
 import { SegmentedControl } from "@/components/SegmentedControl";
@@ -17,6 +18,7 @@ import {
 } from "@/core/metronome/practice-plan";
 import { clampBpm, MAX_BPM, MIN_BPM } from "@/core/metronome/tempo";
 import { useMetronomeStore, useStores } from "@/stores/store-hooks";
+import { SPACING } from "@/theme/metrics";
 
 import { StepperRow } from "./StepperRow";
 
@@ -35,14 +37,26 @@ function usePracticeField<Key extends keyof PracticePlan>(
   return [practice[key], (value) => updateSettings({ practice: { ...practice, [key]: value } })];
 }
 
-export function CountInCard(): ReactElement {
+/** One card per practice tool. A card shows its values while its switch is on. */
+export function PracticeCards(): ReactElement {
+  return (
+    <View style={{ gap: SPACING.xs }}>
+      <CountInCard />
+      <TempoRampCard />
+      <MutedBarCycleCard />
+      <StopConditionCard />
+    </View>
+  );
+}
+
+function CountInCard(): ReactElement {
   const [barCount, setBarCount] = usePracticeField("countInBars");
   return (
     <RowGroup>
       <SwitchRow
         icon={ListOrdered}
         title="Count-in"
-        description="Leads you in with its own sound"
+        description="With its own sound"
         isOn={barCount > 0}
         onChange={(isOn) => setBarCount(isOn ? 1 : 0)}
       />
@@ -60,7 +74,7 @@ export function CountInCard(): ReactElement {
   );
 }
 
-export function TempoRampCard(): ReactElement {
+function TempoRampCard(): ReactElement {
   const { updateSettings } = useStores().metronome.getState();
   const startBpm = useMetronomeStore((state) => state.settings.bpm);
   const [ramp, setRamp] = usePracticeField("tempoRamp");
@@ -71,7 +85,7 @@ export function TempoRampCard(): ReactElement {
       <SwitchRow
         icon={TrendingUp}
         title="Speed trainer"
-        description="Changes the tempo step by step"
+        description="Tempo moves in steps"
         isOn={ramp !== null}
         onChange={(isOn) => setRamp(isOn ? defaultRamp : null)}
       />
@@ -115,7 +129,7 @@ export function TempoRampCard(): ReactElement {
   );
 }
 
-export function MutedBarCycleCard(): ReactElement {
+function MutedBarCycleCard(): ReactElement {
   const [cycle, setCycle] = usePracticeField("mutedBarCycle");
   const barRange = { minimum: 1, maximum: MAX_CYCLE_BARS };
   return (
@@ -123,7 +137,7 @@ export function MutedBarCycleCard(): ReactElement {
       <SwitchRow
         icon={EarOff}
         title="Silent bars"
-        description="Drops out while you keep time"
+        description="Keep time on your own"
         isOn={cycle !== null}
         onChange={(isOn) => setCycle(isOn ? { audibleBars: 3, mutedBars: 1 } : null)}
       />
@@ -149,14 +163,14 @@ export function MutedBarCycleCard(): ReactElement {
   );
 }
 
-export function StopConditionCard(): ReactElement {
+function StopConditionCard(): ReactElement {
   const [condition, setCondition] = usePracticeField("stopCondition");
   return (
     <RowGroup>
       <SwitchRow
         icon={Timer}
         title="Stop after"
-        description="A number of bars or minutes"
+        description="Bars or minutes"
         isOn={condition !== null}
         onChange={(isOn) => setCondition(isOn ? { unit: "bars", count: 16 } : null)}
       />

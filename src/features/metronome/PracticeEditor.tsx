@@ -1,34 +1,35 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { RADII, SPACING } from "@/theme/metrics";
+import { RADII } from "@/theme/metrics";
+import { createThemedStyles } from "@/theme/theme-context";
 
 import { PlayButton } from "./PlayButton";
-import { CountInCard, MutedBarCycleCard, StopConditionCard, TempoRampCard } from "./PracticeCards";
+import { PracticeCards } from "./PracticeCards";
 import { ProgressText } from "./ProgressText";
 
 export function PracticeEditor(): ReactElement {
+  const styles = useStyles();
   return (
     <>
-      <View style={styles.cards}>
-        <CountInCard />
-        <TempoRampCard />
-        <MutedBarCycleCard />
-        <StopConditionCard />
-      </View>
-      <View style={styles.footer}>
+      <View style={styles.playback}>
         <View style={styles.progress}>
-          <ProgressText />
+          <ProgressText idleText="Ready" />
         </View>
         <PlayButton style={styles.playButton} />
       </View>
+      <PracticeCards />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  cards: { gap: SPACING.xs },
-  footer: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+const useStyles = createThemedStyles((colors) => ({
+  playback: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: RADII.card,
+    backgroundColor: colors.backgroundElevated,
+  },
   progress: { flex: 1 },
-  playButton: { width: 128, minHeight: 52, borderRadius: RADII.card },
-});
+  playButton: { width: "34%", minHeight: 52, borderRadius: RADII.card },
+}));

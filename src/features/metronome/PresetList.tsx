@@ -1,32 +1,33 @@
-import Check from "lucide-react-native/icons/check";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import ListMusic from "lucide-react-native/icons/list-music";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
-import { Row } from "@/components/Row";
+import { OptionRow } from "@/components/OptionRow";
 import { RowGroup } from "@/components/RowGroup";
 import { formatPresetDetails } from "@/core/metronome/labels";
 import type { MetronomePreset } from "@/core/metronome/preset";
-import { useMetronomeStore, usePresetStore, useStores } from "@/stores/store-hooks";
+import { usePresetStore, useStores } from "@/stores/store-hooks";
 import { SPACING } from "@/theme/metrics";
 
-import { PresetActions } from "./PresetActions";
 import { useLoadedPreset } from "./useLoadedPreset";
 
-/** Pressing a preset loads it and calls `onLoad`. */
-export function PresetList({ onLoad }: { onLoad?(): void }): ReactElement {
+interface PresetListProps {
+  /** Called after a press has loaded a preset. */
+  onLoad?(): void;
+  /** Adds an options button to each row. */
+  onPressOptions?(preset: MetronomePreset): void;
+}
+
+export function PresetList({ onLoad, onPressOptions }: PresetListProps): ReactElement {
   const { applyPreset, loadPresets } = useStores().presets.getState();
   const presets = usePresetStore((state) => state.presets);
   const hasFailed = usePresetStore((state) => state.loadStatus === "failed");
-  const isLocked = useMetronomeStore((state) => state.isLocked);
   const { preset: loadedPreset, isModified } = useLoadedPreset();
-  const [managedPreset, setManagedPreset] = useState<MetronomePreset | null>(null);
 
   function selectPreset(id: string): void {
     applyPreset(id);
@@ -55,39 +56,36 @@ export function PresetList({ onLoad }: { onLoad?(): void }): ReactElement {
     );
   }
   return (
-    <>
-      <RowGroup>
-        {presets.map((preset) => {
-          const isLoaded = preset === loadedPreset;
-          return (
-            <View key={preset.id} style={styles.row}>
-              <Row
-                role="radio"
-                aria-checked={isLoaded}
-                title={preset.name}
-                description={formatPresetDetails(preset)}
-                value={isLoaded && isModified ? "Edited" : undefined}
-                trailing={isLoaded ? <Icon icon={Check} color="primary" /> : null}
-                disabled={isLocked}
-                style={styles.option}
-                onPress={() => selectPreset(preset.id)}
-              />
+    <RowGroup>
+      {presets.map((preset) => {
+        const isLoaded = preset === loadedPreset;
+        return (
+          <View key={preset.id} style={styles.row}>
+            <OptionRow
+              title={preset.name}
+              description={formatPresetDetails(preset)}
+              value={isLoaded && isModified ? "Edited" : undefined}
+              isSelected={isLoaded}
+              style={styles.option}
+              onPress={() => selectPreset(preset.id)}
+            />
+            {onPressOptions && (
               <IconButton
                 icon={Ellipsis}
                 label={`Options for ${preset.name}`}
-                disabled={isLocked}
-                onPress={() => setManagedPreset(preset)}
+                style={styles.optionsButton}
+                onPress={() => onPressOptions(preset)}
               />
-            </View>
-          );
-        })}
-      </RowGroup>
-      <PresetActions preset={managedPreset} onClose={() => setManagedPreset(null)} />
-    </>
+            )}
+          </View>
+        );
+      })}
+    </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingRight: SPACING.xxs },
-  option: { flex: 1, paddingRight: 0 },
+  row: { flexDirection: "row", alignItems: "center" },
+  option: { flex: 1 },
+  optionsButton: { marginLeft: -SPACING.sm, marginRight: SPACING.xxs },
 });

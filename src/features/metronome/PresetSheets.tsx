@@ -1,7 +1,7 @@
 import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/Button";
 import { NameSheet } from "@/components/NameSheet";
@@ -11,6 +11,7 @@ import { Sheet } from "@/components/Sheet";
 import { createPresetNameSchema, type MetronomePreset } from "@/core/metronome/preset";
 import { usePresetStore, useStores } from "@/stores/store-hooks";
 
+import { PresetActions } from "./PresetActions";
 import { PresetList } from "./PresetList";
 import type { SheetSelection } from "./sheet-selection";
 import { useLoadedPreset } from "./useLoadedPreset";
@@ -20,6 +21,7 @@ export function PresetSheets({ sheetName, onChangeSheet }: SheetSelection): Reac
   const { applyPreset, createPreset, updatePreset } = useStores().presets.getState();
   const presets = usePresetStore((state) => state.presets);
   const { preset, isModified } = useLoadedPreset();
+  const [managedPreset, setManagedPreset] = useState<MetronomePreset | null>(null);
   const closeSheet = (): void => onChangeSheet(null);
 
   async function closeWhenSaved(save: Promise<boolean>): Promise<void> {
@@ -34,13 +36,14 @@ export function PresetSheets({ sheetName, onChangeSheet }: SheetSelection): Reac
   return (
     <>
       <Sheet isOpen={sheetName === "presets"} title="Presets" onClose={closeSheet}>
-        <PresetList onLoad={closeSheet} />
+        <PresetList onLoad={closeSheet} onPressOptions={setManagedPreset} />
         <Button
           icon={BookmarkPlus}
           label="Save current settings"
           onPress={() => onChangeSheet(isModified ? "preset-changes" : "new-preset")}
         />
       </Sheet>
+      <PresetActions preset={managedPreset} onClose={() => setManagedPreset(null)} />
       <Sheet isOpen={sheetName === "preset-changes"} title="Save preset" onClose={closeSheet}>
         {preset && (
           <RowGroup>

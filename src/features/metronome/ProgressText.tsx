@@ -10,13 +10,19 @@ import { useBeatPosition } from "./useBeatPosition";
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
+interface ProgressTextProps {
+  isVisible?: boolean;
+  /** Shown while nothing plays. */
+  idleText?: string;
+}
+
 /** The bar count and elapsed time. It is a text input because the UI thread can set the text of no other view. */
-export function ProgressText({ isVisible }: { isVisible?: boolean }): ReactElement {
+export function ProgressText({ isVisible, idleText = "" }: ProgressTextProps): ReactElement {
   const { foregroundMedium } = useColors();
   const position = useBeatPosition(isVisible);
   const animatedProps = useAnimatedProps<TextInputProps & { text: string }>(() => {
     const current = position.get();
-    const text = current === null ? "" : formatProgress(current);
+    const text = current === null ? idleText : formatProgress(current);
     // `defaultValue` keeps the text through a React render.
     return { text, defaultValue: text };
   });

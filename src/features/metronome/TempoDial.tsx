@@ -13,7 +13,7 @@ import { TempoStepButton } from "./TempoStepButton";
 import { useDialGesture } from "./useDialGesture";
 import { useMeasuredSize } from "./useMeasuredSize";
 
-const MIN_DIAL_SIZE = 168;
+const MIN_DIAL_SIZE = 128;
 const MAX_DIAL_SIZE = 460;
 /** From this size the dial has larger buttons, further away. */
 const LARGE_DIAL_SIZE = 340;

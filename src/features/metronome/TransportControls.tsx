@@ -76,7 +76,7 @@ interface SideButtonProps extends Omit<TouchableProps, "children"> {
 function SideButton({ icon, label, hasBadge, ...props }: SideButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable {...props} style={styles.sideButton}>
+    <Touchable aria-label={label} {...props} style={styles.sideButton}>
       <Icon icon={icon} size={22} color="foregroundHigh" />
       <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}

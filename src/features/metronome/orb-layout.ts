@@ -1,8 +1,10 @@
 import type { Accent } from "@/core/metronome/metronome-settings";
+import { clamp } from "@/core/shared/clamp";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 
 import type { Size } from "./useMeasuredSize";
 
+const MAX_COLUMN_COUNT = 12;
 /** Larger orbs would cover enough of the screen to count as a flash. */
 const MAX_DIAMETER = 136;
 /** The rest of a cell is for the cue above the orb and the subdivision dots below it. */
@@ -28,7 +30,8 @@ export interface OrbLayout {
 
 /** Wraps one orb per accent into centred rows. The result is taller than `size` only if the targets need it. */
 export function getOrbLayout(accents: readonly Accent[], size: Size): OrbLayout {
-  const rowCount = Math.ceil(accents.length / Math.max(1, Math.floor(size.width / MIN_TOUCH_SIZE)));
+  const maxColumnCount = clamp(Math.floor(size.width / MIN_TOUCH_SIZE), 1, MAX_COLUMN_COUNT);
+  const rowCount = Math.ceil(accents.length / maxColumnCount);
   const columnCount = Math.ceil(accents.length / rowCount);
   const cellHeight = Math.max(MIN_TOUCH_SIZE, size.height / rowCount);
   const cell = { width: Math.min(size.width / columnCount, 1.5 * cellHeight), height: cellHeight };

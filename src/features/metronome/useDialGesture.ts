@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 
 import { useServices } from "@/services/services-context";
@@ -47,6 +47,8 @@ function createDialGesture(dialSize: number, metronome: MetronomeStore, haptics:
 export function useDialGesture(dialSize: number, isEnabled: boolean): PanGesture {
   const { metronome } = useStores();
   const { haptics } = useServices();
+  // A dial that unmounts during a drag, as on rotation, reports no end.
+  useEffect(() => () => metronome.getState().setDragging(false), [metronome]);
   return useMemo(
     () => createDialGesture(dialSize, metronome, haptics).enabled(isEnabled),
     [dialSize, metronome, haptics, isEnabled],

@@ -1,0 +1,96 @@
+import { act, screen } from "@testing-library/react-native";
+import { getAnimatedStyle } from "react-native-reanimated";
+
+import { ORB_STYLES } from "@/core/settings/settings";
+import { advanceToTime, flushFrameCallbacks, getOrbLightStyle, startPlayback } from "@test/support/metronome-actions";
+import { advanceTime, pressControl, renderApp } from "@test/support/render-app";
+
+/** Two frames, so that a frame has been drawn since the time that a test names. */
+const FRAME_MARGIN_MS = 34;
+
+function getStyle(testId) {
+  return getAnimatedStyle(screen.getByTestId(testId, { includeHiddenElements: true }));
+}
+
+function getProgressText() {
+  return screen.getByLabelText("Bar and elapsed time").props.jestAnimatedProps.value.text;
+}
+
+function countFrameCallbacks() {
+  return globalThis._frameCallbackRegistry.activeFrameCallbacks.size;
+}
+
+afterEach(flushFrameCallbacks);
+
+test.each(ORB_STYLES)("the %s style moves through a bar without a React render", async (orbStyle) => {
+  const onRender = jest.fn();
+  const { services, stores } = await renderApp({ onRender });
+  act(() => stores.settings.getState().updateSettings({ orbStyle }));
+  await startPlayback(services);
+  const firstTransform = getStyle("beat-cue").transform;
+  onRender.mockClear();
+
+  await advanceTime(2600);
+
+  expect(getStyle("beat-cue").transform).not.toEqual(firstTransform);
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+test("frame callbacks run only while the click plays", async () => {
+  const { services } = await renderApp();
+  expect(countFrameCallbacks()).toBe(0);
+  await startPlayback(services);
+  expect(countFrameCallbacks()).toBeGreaterThan(0);
+
+  await pressControl("Stop");
+  await advanceTime(100);
+
+  expect(countFrameCallbacks()).toBe(0);
+});
+
+test("on another tab only the floating bar follows the beat", async () => {
+  const { services } = await renderApp();
+  await startPlayback(services);
+  await pressControl("Sync", "tab");
+  await advanceTime(100);
+  expect(countFrameCallbacks()).toBe(1);
+});
+
+test("with an audio delay of 200 ms, an orb lights 200 ms after its click is rendered", async () => {
+  const { services, stores } = await renderApp();
+  act(() => stores.settings.getState().updateSettings({ outputLatencyMs: { speaker: 200, wired: 0, bluetooth: 0 } }));
+  const secondClickTimeMs = (await startPlayback(services)) + 500;
+
+  await advanceToTime(secondClickTimeMs + 190);
+  expect(getOrbLightStyle(2).opacity).toBe(0);
+  await advanceToTime(secondClickTimeMs + 200 + FRAME_MARGIN_MS);
+
+  expect(getOrbLightStyle(2).opacity).toBeCloseTo(1);
+});
+
+test("a silent bar shows no beat", async () => {
+  const { services, stores } = await renderApp();
+  const { settings, updateSettings } = stores.metronome.getState();
+  act(() => updateSettings({ practice: { ...settings.practice, mutedBarCycle: { audibleBars: 1, mutedBars: 1 } } }));
+
+  await advanceToTime((await startPlayback(services)) + 2200);
+
+  expect([getOrbLightStyle(1).opacity, getStyle("beat-cue").opacity, getProgressText()]).toEqual([0, 0, "Silent bar"]);
+});
+
+test("the bar count and elapsed time follow the click", async () => {
+  const { services } = await renderApp();
+  await advanceToTime((await startPlayback(services)) + 3100);
+  expect(getProgressText()).toBe("Bar 2 · 0:03");
+});
+
+test("the full-screen view flashes on the downbeat", async () => {
+  const { services } = await renderApp({ initialUrl: "/beat" });
+  const downbeatTimeMs = (await startPlayback(services)) + 2000;
+
+  await advanceToTime(downbeatTimeMs - FRAME_MARGIN_MS);
+  expect(getStyle("downbeat-flash").opacity).toBe(0);
+  await advanceToTime(downbeatTimeMs + FRAME_MARGIN_MS);
+
+  expect(getStyle("downbeat-flash").opacity).toBeGreaterThan(0.5);
+});
