@@ -1,4 +1,5 @@
 import { DEFAULT_METRONOME_SETTINGS } from "@/core/metronome/metronome-settings";
+import type { ScheduledState } from "@/core/metronome/scheduled-state";
 import type { ClientMessage } from "@/core/sync/protocol";
 import { toStateMessage } from "@/core/sync/state-message";
 import type { SocketFactory } from "@/services/sync/socket-factory";
@@ -25,15 +26,15 @@ function connectPeer(server: FakeSyncServer, ...messages: ClientMessage[]): Send
   return sendMessage;
 }
 
-function createState(bpm: number, startAt: number): ClientMessage {
-  return toStateMessage({ ...DEFAULT_METRONOME_SETTINGS, bpm, running: true, startAt });
+function createState(changes: Partial<ScheduledState>): ClientMessage {
+  return toStateMessage({ ...DEFAULT_METRONOME_SETTINGS, bpm: 100, running: true, startAt: 0, ...changes });
 }
 
 /** The values of `peers` and `event` are listed at `createPreviewSocketFactory`. */
 export function createScriptedSyncServer(peers: string, event: string | null): SocketFactory {
   const server = createFakeSyncServer(createSystemClock(), { firstJoinCode: JOIN_CODE });
   const link = server.createLink();
-  const sendAsLeader = peers === "leader" ? connectPeer(server, { type: "host" }, createState(100, 0)) : null;
+  const sendAsLeader = peers === "leader" ? connectPeer(server, { type: "host" }, createState({})) : null;
   let hasStarted = false;
 
   function connectMembers(): void {
@@ -42,7 +43,8 @@ export function createScriptedSyncServer(peers: string, event: string | null): S
   }
 
   function runDelayedEvent(): void {
-    if (event === "change") sendAsLeader?.(createState(140, HOUR_MS));
+    if (event === "change") sendAsLeader?.(createState({ bpm: 140, startAt: HOUR_MS }));
+    if (event === "stop") sendAsLeader?.(createState({ running: false }));
     if (event === "end") sendAsLeader?.({ type: "end" });
     if (event === "drop") {
       link.refuseConnections();

@@ -77,6 +77,11 @@ export const scenes: Scene[] = [
     path: `${MEMBER_PATH}&syncEvent=end`,
     prepare: (page) => joinSession(page, "The leader ended"),
   },
+  {
+    name: "sync-member-waiting",
+    path: `${MEMBER_PATH}&syncEvent=stop`,
+    prepare: (page) => joinSession(page, "Waiting for"),
+  },
   { name: "sync-link", path: "/join/K7M4QX?syncPeers=leader" },
   { name: "sync-link-wrong-code", path: "/join/K7M4QZ?syncPeers=leader", prepare: (page) => pressButton(page, "Join") },
   { name: "sync-link-invalid", path: "/join/K7" },

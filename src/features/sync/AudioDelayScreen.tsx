@@ -11,6 +11,7 @@ import { StackScreen } from "@/components/StackScreen";
 import { SwitchRow } from "@/components/SwitchRow";
 import { OUTPUT_ROUTE_NAMES, OUTPUT_ROUTES, type OutputRoute } from "@/core/settings/settings";
 import { BeatOrbs } from "@/features/metronome/BeatOrbs";
+import { useIsCompact } from "@/features/metronome/useIsCompact";
 import { useMetronomeStore, useSettingsStore } from "@/stores/store-hooks";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
@@ -21,11 +22,14 @@ import { PanelLayout } from "./PanelLayout";
 const ROUTE_OPTIONS = OUTPUT_ROUTES.map((route) => ({ value: route, label: OUTPUT_ROUTE_NAMES[route] }));
 
 export function AudioDelayScreen(): ReactElement {
-  const { height, widthClass } = useWindowLayout();
+  const { height, widthClass, isLow } = useWindowLayout();
   const outputRoute = useMetronomeStore((state) => state.outputRoute);
   const running = useMetronomeStore((state) => state.running);
   const isLocked = useMetronomeStore((state) => state.isLocked);
   const togglePlayback = useMetronomeStore((state) => state.togglePlayback);
+  const isSolo = useMetronomeStore((state) => state.mode === "solo");
+  // In a session the reference is another phone's click, so a small phone can do without the orbs.
+  const hasOrbs = !useIsCompact() || isLow || isSolo;
   // The screen follows the output in use until the user selects another.
   const [selectedRoute, setSelectedRoute] = useState<OutputRoute | null>(null);
   const editedRoute = selectedRoute ?? outputRoute;
@@ -36,9 +40,11 @@ export function AudioDelayScreen(): ReactElement {
         main={
           <>
             <CalibrationSteps />
-            <View style={styles.orbs}>
-              <BeatOrbs height={height * (widthClass === "narrow" ? 0.14 : 0.28)} />
-            </View>
+            {hasOrbs && (
+              <View style={styles.orbs}>
+                <BeatOrbs height={height * (widthClass === "narrow" ? 0.14 : 0.28)} />
+              </View>
+            )}
           </>
         }
         details={

@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import Svg, { Circle, G, Rect } from "react-native-svg";
 
+import { useIsCompact } from "@/features/metronome/useIsCompact";
 import { useColors } from "@/theme/theme-context";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
 const VIEW_WIDTH = 320;
 const VIEW_HEIGHT = 190;
-/** Below this, the text and the buttons need most of the window. */
-const SHORT_WINDOW_HEIGHT = 700;
+const COMPACT_HEIGHT = 112;
+const MAX_HEIGHT = 240;
 const WAVE_RADII = [62, 78, 94];
 const DEVICES = [
   { x: 42, scale: 0.72 },
@@ -18,8 +19,8 @@ const DEVICES = [
 /** Three phones on the same downbeat. */
 export function EnsembleIllustration(): ReactElement {
   const colors = useColors();
-  const layout = useWindowLayout();
-  const height = Math.min(layout.height * (layout.height < SHORT_WINDOW_HEIGHT ? 0.21 : 0.27), layout.width * 0.52);
+  const { width } = useWindowLayout();
+  const height = useIsCompact() ? COMPACT_HEIGHT : Math.min(width / 2, MAX_HEIGHT);
   return (
     <Svg
       aria-hidden

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/theme/metrics";
 import { useWindowLayout } from "@/theme/useWindowLayout";
@@ -33,27 +33,29 @@ export function PanelLayout({ main, details, actions }: PanelLayoutProps): React
       <View style={styles.mainColumn}>
         <ScrollingColumn>{main}</ScrollingColumn>
       </View>
-      <View style={styles.column}>
-        <ScrollingColumn>{details}</ScrollingColumn>
+      <View style={[styles.column, styles.sideColumn]}>
+        <ScrollingColumn style={!isLow && styles.fittedColumn}>{details}</ScrollingColumn>
         {actionRow}
       </View>
     </View>
   );
 }
 
-function ScrollingColumn({ children }: { children: ReactNode }): ReactElement {
+function ScrollingColumn({ style, children }: Pick<ScrollViewProps, "style" | "children">): ReactElement {
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScrollView style={style} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       {children}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: "row", paddingBottom: SPACING.xs },
-  tallColumns: { paddingBottom: SPACING.lg },
-  mainColumn: { flex: 1.25, paddingBottom: SPACING.xs },
+  columns: { flex: 1, flexDirection: "row" },
+  tallColumns: { paddingBottom: SPACING.md },
+  mainColumn: { flex: 1.3, paddingBottom: SPACING.xs },
   column: { flex: 1 },
+  sideColumn: { justifyContent: "center" },
+  fittedColumn: { flexGrow: 0 },
   content: { flexGrow: 1, gap: SPACING.sm },
   actions: { flexDirection: "row", gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
 });

@@ -24,7 +24,7 @@ export function PromptLayout({ figure, title, description, children }: PromptLay
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, isLow && styles.lowContent]}>
       <View style={[columnStyle, styles.introduction, widthClass === "narrow" && styles.narrowIntroduction]}>
-        {figure}
+        <View style={styles.figure}>{figure}</View>
         <Text variant="title" role="heading" isCentered>
           {title}
         </Text>
@@ -41,10 +41,11 @@ export function PromptLayout({ figure, title, description, children }: PromptLay
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.lg, padding: SPACING.md },
+  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.md, padding: SPACING.md },
   lowContent: { flexDirection: "row", gap: SPACING.xl },
   column: { width: "100%", maxWidth: MAX_COLUMN_WIDTH, gap: SPACING.sm },
   lowColumn: { flexShrink: 1 },
   introduction: { alignItems: "center", justifyContent: "center", gap: SPACING.xs },
+  figure: { marginBottom: SPACING.xs },
   narrowIntroduction: { flexGrow: 1 },
 });
