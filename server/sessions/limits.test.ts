@@ -84,8 +84,9 @@ describe("limits per socket", () => {
 
   test("refuses a state when too many are pending", () => {
     const leader = createHubHarness().hostSession();
-    for (let startAt = 0; startAt <= MAX_STORED_STATES; startAt += 1)
-      {leader.sendMessage(createStateMessage({ startAt }));}
+    for (let startAt = 0; startAt <= MAX_STORED_STATES; startAt += 1) {
+      leader.sendMessage(createStateMessage({ startAt }));
+    }
 
     expect(leader.getMessages("error")).toMatchObject([{ reason: "rate-limited" }]);
   });

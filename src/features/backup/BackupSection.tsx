@@ -17,7 +17,7 @@ export function BackupSection(): ReactElement {
         <Row
           icon={Archive}
           title="Back up everything"
-          description="Scores, markings, presets and settings in one file"
+          description="Scores, markings and settings in one file"
           onPress={createBackup}
         />
         <Row

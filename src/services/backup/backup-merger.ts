@@ -1,7 +1,7 @@
 import type { RestoreSummary } from "@/core/backup/backup-summary";
 import { getNamedRecordKey, mergePreferences, mergeReaderData } from "@/core/backup/merge-rules";
 import { createIdTranslator, matchRecords, type RecordMatch } from "@/core/backup/record-matching";
-import { addSetEntries } from "@/core/library/performance-set";
+import { addSetEntries, type PerformanceSet } from "@/core/library/performance-set";
 import { foldText } from "@/core/library/text-keys";
 import { DEFAULT_READER_PREFERENCES } from "@/core/reader/reader-data";
 import { DEFAULT_SETTINGS } from "@/core/settings/settings";
@@ -12,8 +12,20 @@ import type { BackupTask } from "./backup-task";
 import { countRecords, loadRecordTables, type RecordTable, type RecordTables } from "./record-tables";
 import { createScoreMerger } from "./score-merger";
 import type { LibraryStorage } from "../library/library-storage";
+import type { RandomSource } from "../system/system-services";
 
 type TranslateId = (backupId: string) => string;
+
+/** A record whose id belongs to an unreadable one on the device gets a new id, so that both are kept. */
+function matchTables<Data extends { id: string }>(
+  random: RandomSource,
+  device: RecordTable<Data>,
+  backup: RecordTable<Data>,
+  getContentKey: (record: Data) => string,
+): RecordMatch<Data>[] {
+  const getFreeId = (id: string): string => (device.isWritable(id) ? id : random.createId());
+  return matchRecords({ deviceRecords: device.records, backupRecords: backup.records, getContentKey, getFreeId });
+}
 
 function countUnmatched(matches: RecordMatch<unknown>[]): number {
   return matches.filter(({ deviceRecord }) => deviceRecord === null).length;
@@ -22,6 +34,17 @@ function countUnmatched(matches: RecordMatch<unknown>[]): number {
 async function addUnmatchedRecords<Data>(table: RecordTable<Data>, matches: RecordMatch<Data>[]): Promise<void> {
   for (const { backupRecord, deviceRecord, id } of matches) {
     if (deviceRecord === null) await table.saveRecord(id, { ...backupRecord, id });
+  }
+}
+
+async function restoreSets(
+  table: RecordTable<PerformanceSet>,
+  matches: RecordMatch<PerformanceSet>[],
+  toScoreId: TranslateId,
+): Promise<void> {
+  for (const { backupRecord, deviceRecord, id } of matches) {
+    const performanceSet = deviceRecord ?? { ...backupRecord, id, scoreIds: [] };
+    await table.saveRecord(id, addSetEntries(performanceSet, backupRecord.scoreIds.map(toScoreId)));
   }
 }
 
@@ -67,34 +90,21 @@ export async function mergeBackup(
   storage: LibraryStorage,
   openedBackup: OpenedBackup,
 ): Promise<RestoreSummary> {
-  const device = await loadRecordTables(services.keyValueStore);
+  const { keyValueStore, fileStore, random } = services;
+  const device = await loadRecordTables(keyValueStore);
   const backup = openedBackup.tables;
 
-  function matchTables<Data extends { id: string }>(
-    deviceTable: RecordTable<Data>,
-    backupTable: RecordTable<Data>,
-    getContentKey: (record: Data) => string,
-  ): RecordMatch<Data>[] {
-    const getFreeId = (id: string): string => (deviceTable.isWritable(id) ? id : services.random.createId());
-    return matchRecords({
-      deviceRecords: deviceTable.records,
-      backupRecords: backupTable.records,
-      getContentKey,
-      getFreeId,
-    });
-  }
-
-  const presets = matchTables(device.presets, backup.presets, getNamedRecordKey);
-  const tunings = matchTables(device.tunings, backup.tunings, getNamedRecordKey);
-  const scores = matchTables(device.scores, backup.scores, ({ contentHash }) => contentHash);
-  const sets = matchTables(device.sets, backup.sets, ({ name }) => foldText(name));
+  const presets = matchTables(random, device.presets, backup.presets, getNamedRecordKey);
+  const tunings = matchTables(random, device.tunings, backup.tunings, getNamedRecordKey);
+  const scores = matchTables(random, device.scores, backup.scores, ({ contentHash }) => contentHash);
+  const sets = matchTables(random, device.sets, backup.sets, ({ name }) => foldText(name));
   const toPresetId = createIdTranslator(presets);
   const toScoreId = createIdTranslator(scores);
 
   await addUnmatchedRecords(device.presets, presets);
   await addUnmatchedRecords(device.tunings, tunings);
 
-  const scoreMerger = createScoreMerger(services.fileStore, storage, openedBackup);
+  const scoreMerger = createScoreMerger(fileStore, storage, openedBackup);
   let replacedFileCount = 0;
   for (const [index, match] of scores.entries()) {
     const { presetId } = match.backupRecord;
@@ -102,13 +112,8 @@ export async function mergeBackup(
     if (hasTakenPdf && match.deviceRecord !== null) replacedFileCount += 1;
     onProgress((index + 1) / scores.length);
   }
-  for (const id of openedBackup.pdfScoreIds) {
-    if (!backup.scores.records.has(id)) await scoreMerger.mergeUnrecordedScore(id);
-  }
-  for (const { backupRecord, deviceRecord, id } of sets) {
-    const performanceSet = deviceRecord ?? { ...backupRecord, id, scoreIds: [] };
-    await device.sets.saveRecord(id, addSetEntries(performanceSet, backupRecord.scoreIds.map(toScoreId)));
-  }
+  await scoreMerger.mergeUnrecordedScores();
+  await restoreSets(device.sets, sets, toScoreId);
   await restoreReaderData(device, backup, toScoreId);
   await restoreAllPreferences(device, backup, createIdTranslator(tunings));
 

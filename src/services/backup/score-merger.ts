@@ -13,12 +13,12 @@ import type { FileStore } from "../storage/file-store";
 export interface ScoreMerger {
   /** Resolves to whether the device took the backup's PDF. */
   mergeScore(match: RecordMatch<Score>, presetId: string | null): Promise<boolean>;
-  /** For a PDF that had no record in the backup. The library then recovers it. */
-  mergeUnrecordedScore(scoreId: string): Promise<void>;
+  /** For the PDFs that have no record in the backup. The library then recovers them. */
+  mergeUnrecordedScores(): Promise<void>;
 }
 
 export function createScoreMerger(fileStore: FileStore, storage: LibraryStorage, backup: OpenedBackup): ScoreMerger {
-  /** Returns the backup's file if the device has none in its place. */
+  /** Returns the backup's file if the device lacks that file. */
   async function findMissingFile(getPath: typeof getScorePath, backupId: string, id: string): Promise<string | null> {
     const extractedPath = backup.findExtractedPath(getPath(backupId));
     return extractedPath !== null && (await fileStore.getByteCount(getPath(id))) === null ? extractedPath : null;
@@ -70,9 +70,12 @@ export function createScoreMerger(fileStore: FileStore, storage: LibraryStorage,
       await restoreAnnotations(backupRecord.id, id);
       return pdfPath !== null;
     },
-    async mergeUnrecordedScore(scoreId) {
-      await restoreMissingFile(getScorePath, scoreId, scoreId);
-      await restoreAnnotations(scoreId, scoreId);
+    async mergeUnrecordedScores() {
+      for (const id of backup.pdfScoreIds) {
+        if (backup.tables.scores.records.has(id)) continue;
+        await restoreMissingFile(getScorePath, id, id);
+        await restoreAnnotations(id, id);
+      }
     },
   };
 }
