@@ -15,8 +15,6 @@ export type ReaderStore = StoreApi<ReaderState>;
 
 interface ReaderStoreDependencies extends ReaderDataDependencies {
   presets: PresetStore;
-  settings?: unknown;
-  metronome?: unknown;
 }
 
 const CLOSED_VALUES: ReaderValues = {

@@ -37,7 +37,7 @@ async function showHalfPageTurn(page: Page): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: "reader-set", path: SET_PATH, prepare: (page) => pressControls(page) },
-  { name: "reader-tools", path: SCORE_PATH, prepare: (page) => pressControls(page, "Start metronome", "Tuner") },
+  { name: "reader-tools", path: `${SCORE_PATH}&tone=440.3`, prepare: (page) => pressControls(page, "Start metronome", "Tuner") },
   { name: "reader-long-title", path: "/reader/canon-in-d?samples=damaged", prepare: (page) => pressControls(page) },
   { name: "reader-one-page", path: "/reader/minuet-in-g?samples=1", prepare: (page) => pressControls(page) },
   { name: "reader-fullscreen", path: SET_PATH, prepare: (page) => pressControls(page, "Fullscreen") },

@@ -9,7 +9,7 @@ import { useActiveColorScheme, useColors } from "@/theme/theme-context";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
 /** Hexadecimal alpha. Even the lower value keeps secondary text at 4.5:1 over a page without blur. */
-const SCRIM_ALPHAS = { outer: "f5", inner: "db" };
+const SCRIM_ALPHAS = { outer: "f7", inner: "e6" };
 /** Below this window width, seven touch targets in a row leave almost no padding. */
 const COMPACT_WIDTH = 340;
 

@@ -51,6 +51,6 @@ function getMaxLabelLength({ layout }: Scene, pageCount: number): number {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, flexDirection: "row", alignItems: "center", justifyContent: "flex-end", gap: SPACING.xs },
+  row: { minHeight: 48, flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: SPACING.xs },
   slider: { flex: 1 },
 });
