@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { createTone } from "@dev/tone-signal";
 import { createFakePdf } from "@test/fakes/fake-pdf-renderer";
@@ -203,7 +204,14 @@ describe("markings", () => {
   });
 });
 
-describe("errors", () => {
+describe("links and errors", () => {
+  test("a link to another score replaces the open one", async () => {
+    await renderReader("quartet");
+    act(() => router.push("/reader/minuet"));
+    await advanceFrames(500);
+    expect(getPageLabel()).toBe("Page 1 of 2");
+  });
+
   test("a missing file can be replaced without leaving the reader", async () => {
     const services = await storeReaderLibrary(createFakeServices());
     services.fileStore.files.delete("scores/minuet.pdf");
