@@ -97,9 +97,11 @@ export function createSyncStore({ services, notices, audioSession, metronome }: 
     }
 
     function handleEnd(endReason: SessionEndReason): void {
-      releaseSession({ stopsClick: endReason === "leader-ended" });
+      const isDeliberate = endReason === "leader-ended";
+      releaseSession({ stopsClick: isDeliberate });
+      if (isDeliberate) notices.getState().showInfo("The leader ended the sync session.");
+      else notices.getState().showError("The sync session was lost. You're playing solo.");
       set({ status: "ended", endReason });
-      notices.getState().showInfo("The sync session is over. The metronome is yours again.");
     }
 
     function handleFailure(failure: ConnectFailure): void {

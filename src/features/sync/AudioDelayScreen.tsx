@@ -13,6 +13,7 @@ import { OUTPUT_ROUTE_NAMES, OUTPUT_ROUTES, type OutputRoute } from "@/core/sett
 import { BeatOrbs } from "@/features/metronome/BeatOrbs";
 import { useIsCompact } from "@/features/metronome/useIsCompact";
 import { useMetronomeStore, useSettingsStore } from "@/stores/store-hooks";
+import { SPACING } from "@/theme/metrics";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
 import { CalibrationSteps } from "./CalibrationSteps";
@@ -38,14 +39,10 @@ export function AudioDelayScreen(): ReactElement {
     <StackScreen title="Audio delay">
       <PanelLayout
         main={
-          <>
+          <View style={styles.guide}>
             <CalibrationSteps />
-            {hasOrbs && (
-              <View style={styles.orbs}>
-                <BeatOrbs height={height * (widthClass === "narrow" ? 0.14 : 0.28)} />
-              </View>
-            )}
-          </>
+            {hasOrbs && <BeatOrbs height={height * (widthClass === "narrow" ? 0.14 : 0.28)} />}
+          </View>
         }
         details={
           <>
@@ -91,6 +88,6 @@ function RouteOverrideRow({ route }: { route: OutputRoute }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  orbs: { flexGrow: 1, justifyContent: "center" },
+  guide: { flexGrow: 1, justifyContent: "space-evenly", gap: SPACING.xs },
   action: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { useMetronomeStore } from "@/stores/store-hooks";
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
 
-const MERGE_STEP = "Move the delay until the two clicks merge into one.";
+const MERGE_STEP = "Move the delay until the two clicks merge.";
 const STEPS: Record<MetronomeMode, string[]> = {
   solo: ["Play the click and watch the orbs.", "Move the delay until you hear each click just as its orb lights."],
   leader: ["Play the click, next to a member's phone.", MERGE_STEP],
@@ -40,7 +40,7 @@ export function CalibrationSteps(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  list: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  list: { gap: SPACING.xs },
   step: { flexDirection: "row", gap: SPACING.sm },
   badge: {
     width: 22,

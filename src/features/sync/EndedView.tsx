@@ -1,9 +1,10 @@
+import { useFocusEffect } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import type { SessionEndReason } from "@/services/sync/sync-client";
-import { useSyncStore } from "@/stores/store-hooks";
+import { useNoticeStore, useSyncStore } from "@/stores/store-hooks";
 
 import { END_MESSAGES } from "./sync-messages";
 
@@ -15,6 +16,9 @@ export function EndedView({ endReason }: { endReason: SessionEndReason }): React
   const dismissOutcome = useSyncStore((state) => state.dismissOutcome);
   // After any other reason, the session itself is known to be over.
   const canRejoin = role === "member" && (endReason === "connection-lost" || endReason === "token-rejected");
+
+  // The notice about the end is for a user on another screen.
+  useFocusEffect(useNoticeStore((state) => state.dismissNotice));
 
   return (
     <EmptyState {...END_MESSAGES[endReason]}>

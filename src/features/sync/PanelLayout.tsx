@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/theme/metrics";
 import { useWindowLayout } from "@/theme/useWindowLayout";
@@ -16,46 +16,47 @@ interface PanelLayoutProps {
 export function PanelLayout({ main, details, actions }: PanelLayoutProps): ReactElement {
   const { widthClass, gutter, isLow } = useWindowLayout();
   const actionRow = <View style={styles.actions}>{actions}</View>;
+  // The gutter is inside the scroll view, which would otherwise clip the rings around the orbs.
+  const mainContentStyle = [styles.content, { paddingHorizontal: gutter }];
 
   if (widthClass === "narrow") {
     return (
-      <View style={[styles.column, { paddingHorizontal: gutter }]}>
-        <ScrollingColumn>
+      <>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={mainContentStyle}>
           {main}
           {details}
-        </ScrollingColumn>
-        {actionRow}
-      </View>
+        </ScrollView>
+        <View style={{ paddingHorizontal: gutter }}>{actionRow}</View>
+      </>
     );
   }
   return (
-    <View style={[styles.columns, { paddingHorizontal: gutter, gap: gutter }, !isLow && styles.tallColumns]}>
+    <View style={[styles.columns, { paddingRight: gutter }, !isLow && styles.tallColumns]}>
       <View style={styles.mainColumn}>
-        <ScrollingColumn>{main}</ScrollingColumn>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={mainContentStyle}>
+          {main}
+        </ScrollView>
       </View>
-      <View style={[styles.column, styles.sideColumn]}>
-        <ScrollingColumn style={!isLow && styles.fittedColumn}>{details}</ScrollingColumn>
+      <View style={styles.sideColumn}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={!isLow && styles.fittedDetails}
+          contentContainerStyle={styles.content}
+        >
+          {details}
+        </ScrollView>
         {actionRow}
       </View>
     </View>
   );
 }
 
-function ScrollingColumn({ style, children }: Pick<ScrollViewProps, "style" | "children">): ReactElement {
-  return (
-    <ScrollView style={style} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: "row" },
   tallColumns: { paddingBottom: SPACING.md },
-  mainColumn: { flex: 1.3, paddingBottom: SPACING.xs },
-  column: { flex: 1 },
-  sideColumn: { justifyContent: "center" },
-  fittedColumn: { flexGrow: 0 },
+  mainColumn: { flex: 1.35, paddingBottom: SPACING.xs },
+  sideColumn: { flex: 1, justifyContent: "center" },
+  fittedDetails: { flexGrow: 0 },
   content: { flexGrow: 1, gap: SPACING.sm },
   actions: { flexDirection: "row", gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
 });

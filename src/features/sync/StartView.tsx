@@ -3,6 +3,7 @@ import Radio from "lucide-react-native/icons/radio";
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/Button";
+import { useIsCompact } from "@/features/metronome/useIsCompact";
 import { useSyncStore } from "@/stores/store-hooks";
 
 import { Callout } from "./Callout";
@@ -17,6 +18,7 @@ export function StartView(): ReactElement {
   const failure = useSyncStore((state) => state.failure);
   const hostSession = useSyncStore((state) => state.hostSession);
   const quitSession = useSyncStore((state) => state.quitSession);
+  const isCompact = useIsCompact();
   const [isSheetOpen, setSheetOpen] = useState(false);
 
   function openSheet(): void {
@@ -31,7 +33,7 @@ export function StartView(): ReactElement {
 
   return (
     <PromptLayout
-      figure={<EnsembleIllustration />}
+      figure={(failure === null || !isCompact) && <EnsembleIllustration />}
       title="One click for the whole ensemble"
       description="The leader hosts and sets the tempo. Everyone else joins with a code and hears the same beat."
     >

@@ -26,7 +26,7 @@ export const FAILURE_MESSAGES: Record<ConnectFailure, SyncMessage> = {
   unreachable: {
     icon: ServerOff,
     title: "Can't reach the sync server",
-    description: "Check your connection and try again. Some Wi-Fi networks need you to sign in first.",
+    description: "Check your connection and try again. Some networks need you to sign in first.",
   },
   "session-not-found": {
     icon: SearchX,
