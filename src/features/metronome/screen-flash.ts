@@ -11,6 +11,11 @@ export interface ScreenFlash {
   isDownbeat: boolean;
 }
 
+export function canFlashEachBeat(beatDurationMs: number): boolean {
+  "worklet";
+  return beatDurationMs >= MIN_FLASH_INTERVAL_MS;
+}
+
 /** Returns the latest flash at `timeMs`. Each audible beat flashes; where that is too fast, only downbeats do. */
 export function getLatestFlash(
   previous: ScreenFlash | null,
@@ -20,7 +25,7 @@ export function getLatestFlash(
   "worklet";
   if (!isBeatVisible(position) || position.accent === "mute") return previous;
   const isDownbeat = position.beatIndex === 0;
-  if (!isDownbeat && position.beatDurationMs < MIN_FLASH_INTERVAL_MS) return previous;
+  if (!isDownbeat && !canFlashEachBeat(position.beatDurationMs)) return previous;
 
   const startTimeMs = timeMs - position.phase * position.beatDurationMs;
   const isTooSoon = previous !== null && startTimeMs - previous.startTimeMs < MIN_FLASH_INTERVAL_MS;
