@@ -1,1 +1,1 @@
-export { FullscreenBeatScreen as default } from "@/features/metronome/FullscreenBeatScreen";
+export { FullscreenBeatScreen as default } from "@/features/metronome/fullscreen/FullscreenBeatScreen";

@@ -34,7 +34,6 @@ interface PresetStoreDependencies {
   services: Pick<Services, "keyValueStore" | "random">;
   notices: NoticeStore;
   metronome: MetronomeStore;
-  settings?: unknown;
 }
 
 export function createPresetStore({ services, notices, metronome }: PresetStoreDependencies): PresetStore {

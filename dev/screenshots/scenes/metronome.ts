@@ -99,6 +99,7 @@ export const scenes: Scene[] = [
   ),
   createScene("preset-name-missing", (page) => pressButtons(page, "Save preset", "Save")),
   createScene("fullscreen", (page) => pressButtons(page, "Play", "Full-screen beat")),
+  createScene("fullscreen-stopped", (page) => pressButtons(page, "Full-screen beat")),
   createScene("floating-bar", async (page) => {
     await setSubdivision(page, "Triplets");
     await pressButtons(page, "Play");

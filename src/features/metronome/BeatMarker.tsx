@@ -6,9 +6,9 @@ import { useMetronomeStore } from "@/stores/store-hooks";
 import { RADII, SPACING } from "@/theme/metrics";
 import { useColors } from "@/theme/theme-context";
 
-import { BeatLight } from "./BeatLight";
+import { BeatLight } from "./beat/BeatLight";
+import { useBeatPosition } from "./beat/useBeatPosition";
 import { selectShownAccents } from "./selectors";
-import { useBeatPosition } from "./useBeatPosition";
 
 /** A thin strip with one segment per beat, for the edge of a fullscreen score. Renders nothing while stopped. */
 export function BeatMarker(): ReactElement | null {

@@ -8,11 +8,11 @@ import { type Accent, CLICKS_PER_BEAT } from "@/core/metronome/metronome-setting
 import { useMetronomeStore, useSettingsStore } from "@/stores/store-hooks";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
-import { BeatCue } from "./BeatCue";
-import { BeatOrb } from "./BeatOrb";
-import { getOrbLayout } from "./orb-layout";
+import { BeatCue } from "./beat/BeatCue";
+import { BeatOrb } from "./beat/BeatOrb";
+import { getOrbLayout } from "./beat/orb-layout";
+import { useBeatPosition } from "./beat/useBeatPosition";
 import { selectIsBeatCountPending, selectShownAccents, selectShownSettings } from "./selectors";
-import { useBeatPosition } from "./useBeatPosition";
 import { useMeasuredSize } from "./useMeasuredSize";
 
 const NEXT_ACCENTS: Record<Accent, Accent> = { accent: "normal", normal: "mute", mute: "accent" };

@@ -11,11 +11,11 @@ import { BeatOrbs } from "./BeatOrbs";
 import { FollowerBanner } from "./FollowerBanner";
 import { MetronomeSummary } from "./MetronomeSummary";
 import { PlaybackStatus } from "./PlaybackStatus";
-import { PracticeCards } from "./PracticeCards";
-import { PresetChips } from "./PresetChips";
-import { PresetList } from "./PresetList";
-import type { SheetName } from "./sheet-selection";
-import { TempoDial } from "./TempoDial";
+import { PresetChips } from "./presets/PresetChips";
+import { PresetList } from "./presets/PresetList";
+import { PracticeCards } from "./sheets/PracticeCards";
+import type { SheetName } from "./sheets/sheet-selection";
+import { TempoDial } from "./tempo/TempoDial";
 import { TransportControls } from "./TransportControls";
 import { useIsCompact } from "./useIsCompact";
 

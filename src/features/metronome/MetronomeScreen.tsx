@@ -9,8 +9,8 @@ import { useMetronomeStore } from "@/stores/store-hooks";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
 import { LandscapeLayout, PortraitLayout, WideLayout } from "./MetronomeLayouts";
-import { MetronomeSheets } from "./MetronomeSheets";
-import type { SheetName } from "./sheet-selection";
+import { MetronomeSheets } from "./sheets/MetronomeSheets";
+import type { SheetName } from "./sheets/sheet-selection";
 import { SyncStatusPill } from "./SyncStatusPill";
 
 /** Below this height a phone has no row for the preset chips, and the header opens the presets. */

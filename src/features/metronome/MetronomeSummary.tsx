@@ -5,7 +5,7 @@ import { formatMeter, getSubdivisionName } from "@/core/metronome/labels";
 import { useMetronomeStore } from "@/stores/store-hooks";
 
 import { selectShownSettings } from "./selectors";
-import type { SheetName } from "./sheet-selection";
+import type { SheetName } from "./sheets/sheet-selection";
 import { SummaryBar } from "./SummaryBar";
 
 /** The meter, subdivision and sound, each of which opens its sheet unless the controls are locked. */

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { Pressable, View } from "react-native";
 
 import { IconButton, type IconButtonProps } from "@/components/IconButton";
@@ -13,19 +13,25 @@ import { useMetronomeStore } from "@/stores/store-hooks";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
 
-import { BeatDots } from "./BeatDots";
-import { MetronomeSheets } from "./MetronomeSheets";
+import { BeatDots } from "./beat/BeatDots";
 import { selectAlertText, selectShownBpm, selectShownSettings } from "./selectors";
-import type { SheetName } from "./sheet-selection";
-import { TempoStepButton } from "./TempoStepButton";
+import { MetronomeSheets } from "./sheets/MetronomeSheets";
+import type { SheetName } from "./sheets/sheet-selection";
+import { TempoStepButton } from "./tempo/TempoStepButton";
 
 /** A page-turn pedal sends keys, which would press a focused control. */
 const NON_FOCUSABLE = { focusable: false, tabIndex: -1 } as const;
 
-/** `floating` sits above the tabs and renders nothing while stopped. `reader` fills a row of the reader's overlay. */
-export function MetronomeToolbar({ variant }: { variant: "floating" | "reader" }): ReactElement | null {
+interface MetronomeToolbarProps {
+  /** `floating` sits above the tabs and renders nothing while stopped. `reader` fills a row of the reader's overlay. */
+  variant: "floating" | "reader";
+  /** Ends the menu that the `reader` variant opens. */
+  menuFooter?: ReactNode;
+}
+
+export function MetronomeToolbar({ variant, menuFooter }: MetronomeToolbarProps): ReactElement | null {
   const running = useMetronomeStore((state) => state.running);
-  if (variant === "reader") return <ReaderToolbar />;
+  if (variant === "reader") return <ReaderToolbar menuFooter={menuFooter} />;
   return running ? <FloatingToolbar /> : null;
 }
 
@@ -60,12 +66,18 @@ function FloatingToolbar(): ReactElement {
   );
 }
 
-function ReaderToolbar(): ReactElement {
+function ReaderToolbar({ menuFooter }: { menuFooter: ReactNode }): ReactElement {
   const styles = useStyles();
   const bpm = useMetronomeStore(selectShownBpm);
   const isLocked = useMetronomeStore((state) => state.isLocked);
   const alertText = useMetronomeStore(selectAlertText);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
+
+  // Closing a sheet that the menu opened returns to the menu.
+  function changeSheet(name: SheetName | null): void {
+    setSheetName(name ?? (sheetName === "menu" || isLocked ? null : "menu"));
+  }
+
   return (
     <View style={styles.row}>
       <ToolbarPlayButton {...NON_FOCUSABLE} size={48} color="background" backgroundColor="primary" />
@@ -91,7 +103,7 @@ function ReaderToolbar(): ReactElement {
         </Text>
       </Pressable>
       <TempoStepButton {...NON_FOCUSABLE} direction="increase" />
-      <MetronomeSheets sheetName={sheetName} onChangeSheet={setSheetName} />
+      <MetronomeSheets sheetName={sheetName} menuFooter={menuFooter} onChangeSheet={changeSheet} />
     </View>
   );
 }

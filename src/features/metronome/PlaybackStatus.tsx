@@ -11,8 +11,8 @@ import { formatPracticePlan } from "@/core/metronome/labels";
 import { useMetronomeStore, useStores } from "@/stores/store-hooks";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 
+import { ProgressText } from "./beat/ProgressText";
 import { PendingChangePill } from "./PendingChangePill";
-import { ProgressText } from "./ProgressText";
 
 /** The most urgent fact about playback, in a line whose height does not change. Render it inside a screen. */
 export function PlaybackStatus(): ReactElement {

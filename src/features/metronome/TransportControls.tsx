@@ -15,8 +15,8 @@ import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
 
 import { PlayButton } from "./PlayButton";
+import { useTapTempo } from "./tempo/useTapTempo";
 import { useIsCompact } from "./useIsCompact";
-import { useTapTempo } from "./useTapTempo";
 
 export function TransportControls({ onPressPractice }: { onPressPractice(): void }): ReactElement {
   const styles = useStyles();

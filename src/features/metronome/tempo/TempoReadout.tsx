@@ -8,7 +8,7 @@ import { getTempoTerm } from "@/core/metronome/tempo-terms";
 import { clamp } from "@/core/shared/clamp";
 import { SPACING } from "@/theme/metrics";
 
-import { NoteGlyph } from "./NoteGlyph";
+import { NoteGlyph } from "../NoteGlyph";
 
 interface TempoReadoutProps {
   bpm: number;

@@ -8,8 +8,8 @@ import { Chip } from "@/components/Chip";
 import { Text } from "@/components/Text";
 import { SPACING } from "@/theme/metrics";
 
-import type { SheetName } from "./sheet-selection";
 import { useLoadedPreset } from "./useLoadedPreset";
+import type { SheetName } from "../sheets/sheet-selection";
 
 export function PresetChips({ onOpenSheet }: { onOpenSheet(name: SheetName): void }): ReactElement {
   const { preset, isModified } = useLoadedPreset();

@@ -5,7 +5,7 @@ import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue } from 
 import { useColors } from "@/theme/theme-context";
 
 import { getFlashBrightness, getLatestFlash, type ScreenFlash } from "./screen-flash";
-import type { SharedBeatPosition } from "./useBeatPosition";
+import type { SharedBeatPosition } from "../beat/useBeatPosition";
 
 const DOWNBEAT_OPACITY = 0.85;
 const BEAT_OPACITY = 0.3;

@@ -14,13 +14,13 @@ import { createThemedStyles } from "@/theme/theme-context";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
 import { BeatCounter } from "./BeatCounter";
-import { BeatOrbs } from "./BeatOrbs";
-import { PlaybackStatus } from "./PlaybackStatus";
-import { PlayButton } from "./PlayButton";
+import { useBeatPosition } from "../beat/useBeatPosition";
+import { BeatOrbs } from "../BeatOrbs";
+import { PlaybackStatus } from "../PlaybackStatus";
+import { PlayButton } from "../PlayButton";
 import { ScreenFlashLayer } from "./ScreenFlashLayer";
-import { selectShownBpm, selectShownSettings } from "./selectors";
-import { TempoStepButton } from "./TempoStepButton";
-import { useBeatPosition } from "./useBeatPosition";
+import { selectShownBpm, selectShownSettings } from "../selectors";
+import { TempoStepButton } from "../tempo/TempoStepButton";
 
 /** The beat at the size of the screen, for a room in which the click cannot be heard. */
 export function FullscreenBeatScreen(): ReactElement {

@@ -1,6 +1,6 @@
 import type { BeatPosition } from "@/core/metronome/beat-position";
 
-import { isBeatVisible } from "./beat-motion";
+import { isBeatVisible } from "../beat/beat-motion";
 
 /** WCAG 2.3.1 allows at most three flashes in any second. */
 const MIN_FLASH_INTERVAL_MS = 340;

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 
 import { Sheet } from "@/components/Sheet";
 import { useMetronomeStore } from "@/stores/store-hooks";
@@ -6,14 +6,18 @@ import { useMetronomeStore } from "@/stores/store-hooks";
 import { MeterEditor } from "./MeterEditor";
 import { MetronomeMenu } from "./MetronomeMenu";
 import { PracticeEditor } from "./PracticeEditor";
-import { PresetSheets } from "./PresetSheets";
 import type { SheetSelection } from "./sheet-selection";
-import { SoundSheet } from "./SoundSheet";
+import { PresetSheets } from "../presets/PresetSheets";
+import { SoundSheet } from "../SoundSheet";
 import { SubdivisionOptions } from "./SubdivisionOptions";
-import { TempoForm } from "./TempoForm";
+import { TempoForm } from "../tempo/TempoForm";
+
+interface MetronomeSheetsProps extends SheetSelection {
+  menuFooter?: ReactNode;
+}
 
 /** Every sheet that edits the metronome. Edits apply at once, so that they can be heard. */
-export function MetronomeSheets({ sheetName, onChangeSheet }: SheetSelection): ReactElement {
+export function MetronomeSheets({ sheetName, menuFooter, onChangeSheet }: MetronomeSheetsProps): ReactElement {
   const soundId = useMetronomeStore((state) => state.settings.soundId);
   const isLocked = useMetronomeStore((state) => state.isLocked);
   const updateSettings = useMetronomeStore((state) => state.updateSettings);
@@ -28,6 +32,7 @@ export function MetronomeSheets({ sheetName, onChangeSheet }: SheetSelection): R
     <>
       <Sheet isOpen={sheetName === "menu"} title="Metronome" onClose={closeSheet}>
         <MetronomeMenu onOpenSheet={onChangeSheet} />
+        {menuFooter}
       </Sheet>
       <Sheet isOpen={sheetName === "tempo"} title="Tempo" onClose={closeSheet}>
         <TempoForm onDone={closeSheet} />

@@ -6,11 +6,11 @@ import { Text } from "@/components/Text";
 import { getBeatDurationMs } from "@/core/metronome/tempo";
 import { useMetronomeStore } from "@/stores/store-hooks";
 
-import { isBeatVisible } from "./beat-motion";
 import { canFlashEachBeat } from "./screen-flash";
-import { selectShownAccents, selectShownBpm } from "./selectors";
-import type { SharedBeatPosition } from "./useBeatPosition";
-import { type Size, useMeasuredSize } from "./useMeasuredSize";
+import { isBeatVisible } from "../beat/beat-motion";
+import type { SharedBeatPosition } from "../beat/useBeatPosition";
+import { selectShownAccents, selectShownBpm } from "../selectors";
+import { type Size, useMeasuredSize } from "../useMeasuredSize";
 
 const DIGIT_WIDTH_EM = 0.68;
 const LINE_HEIGHT_EM = 1.1;
@@ -22,14 +22,21 @@ const LINE_HEIGHT_EM = 1.1;
 export function BeatCounter({ position }: { position: SharedBeatPosition }): ReactElement {
   const bpm = useMetronomeStore(selectShownBpm);
   const beatCount = useMetronomeStore((state) => selectShownAccents(state).length);
-  const isCounting = useMetronomeStore((state) => state.running && canFlashEachBeat(getBeatDurationMs(state.activeSettings.bpm)));
+  const isCounting = useMetronomeStore(
+    (state) => state.running && canFlashEachBeat(getBeatDurationMs(state.activeSettings.bpm)),
+  );
   const [area, handleLayout] = useMeasuredSize({ width: 200, height: 200 });
 
   return (
     <View aria-hidden style={styles.area} onLayout={handleLayout}>
       {isCounting ? (
         Array.from({ length: beatCount }, (_, beatIndex) => (
-          <BeatNumber key={beatIndex} beatIndex={beatIndex} fontSize={getFontSize(area, String(beatCount).length)} position={position} />
+          <BeatNumber
+            key={beatIndex}
+            beatIndex={beatIndex}
+            fontSize={getFontSize(area, String(beatCount).length)}
+            position={position}
+          />
         ))
       ) : (
         <Numeral value={bpm} fontSize={getFontSize(area, 3)} />

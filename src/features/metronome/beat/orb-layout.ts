@@ -2,7 +2,7 @@ import type { Accent } from "@/core/metronome/metronome-settings";
 import { clamp } from "@/core/shared/clamp";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 
-import type { Size } from "./useMeasuredSize";
+import type { Size } from "../useMeasuredSize";
 
 const MAX_COLUMN_COUNT = 12;
 /** Larger orbs would cover enough of the screen to count as a flash. */

@@ -8,7 +8,7 @@ import { CLICKS_PER_BEAT, type Subdivision, SUBDIVISIONS } from "@/core/metronom
 import { formatCount } from "@/core/shared/format-count";
 import { useMetronomeStore } from "@/stores/store-hooks";
 
-import { NoteGlyph } from "./NoteGlyph";
+import { NoteGlyph } from "../NoteGlyph";
 
 /** A tuplet is written in the note value of the next smaller even division. */
 const WRITTEN_DIVISIONS: Record<Subdivision, number> = { none: 1, eighth: 2, triplet: 2, sixteenth: 4, quintuplet: 4 };

@@ -7,11 +7,11 @@ import { useMetronomeStore } from "@/stores/store-hooks";
 import { MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
 
 import { DialFace } from "./DialFace";
-import { selectShownBpm, selectShownSettings } from "./selectors";
+import { selectShownBpm, selectShownSettings } from "../selectors";
 import { TempoReadout } from "./TempoReadout";
 import { TempoStepButton } from "./TempoStepButton";
 import { useDialGesture } from "./useDialGesture";
-import { useMeasuredSize } from "./useMeasuredSize";
+import { useMeasuredSize } from "../useMeasuredSize";
 
 const MIN_DIAL_SIZE = 128;
 const MAX_DIAL_SIZE = 460;

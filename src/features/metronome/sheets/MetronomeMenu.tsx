@@ -5,9 +5,9 @@ import { RowGroup } from "@/components/RowGroup";
 import { formatPracticePlan } from "@/core/metronome/labels";
 import { useMetronomeStore } from "@/stores/store-hooks";
 
-import { MetronomeSummary } from "./MetronomeSummary";
+import { MetronomeSummary } from "../MetronomeSummary";
 import type { SheetName } from "./sheet-selection";
-import { useLoadedPreset } from "./useLoadedPreset";
+import { useLoadedPreset } from "../presets/useLoadedPreset";
 
 /** Reaches every setting of the metronome from the reader. */
 export function MetronomeMenu({ onOpenSheet }: { onOpenSheet(name: SheetName): void }): ReactElement {

@@ -7,7 +7,7 @@ import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
 
 import { BeatLight } from "./BeatLight";
-import { selectShownAccents } from "./selectors";
+import { selectShownAccents } from "../selectors";
 import { useBeatPosition } from "./useBeatPosition";
 
 const MAX_SINGLE_ROW_BEATS = 6;

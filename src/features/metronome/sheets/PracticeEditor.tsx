@@ -4,9 +4,9 @@ import { View } from "react-native";
 import { RADII } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
 
-import { PlayButton } from "./PlayButton";
+import { PlayButton } from "../PlayButton";
 import { PracticeCards } from "./PracticeCards";
-import { ProgressText } from "./ProgressText";
+import { ProgressText } from "../beat/ProgressText";
 
 export function PracticeEditor(): ReactElement {
   const styles = useStyles();

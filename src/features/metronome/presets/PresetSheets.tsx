@@ -13,8 +13,8 @@ import { usePresetStore, useStores } from "@/stores/store-hooks";
 
 import { PresetActions } from "./PresetActions";
 import { PresetList } from "./PresetList";
-import type { SheetSelection } from "./sheet-selection";
 import { useLoadedPreset } from "./useLoadedPreset";
+import type { SheetSelection } from "../sheets/sheet-selection";
 
 /** The list of presets, and the two sheets that save the current settings. */
 export function PresetSheets({ sheetName, onChangeSheet }: SheetSelection): ReactElement {

@@ -12,7 +12,7 @@ import { useMetronomeStore, useStores } from "@/stores/store-hooks";
 import { SPACING } from "@/theme/metrics";
 import { FONTS } from "@/theme/typography";
 
-import { NoteGlyph } from "./NoteGlyph";
+import { NoteGlyph } from "../NoteGlyph";
 
 const UNIT_OPTIONS = [
   { value: "beat", label: "Eighth" },
