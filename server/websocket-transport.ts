@@ -23,10 +23,6 @@ export function attachWebSocketTransport(options: WebSocketTransportOptions): We
     allowSynchronousEvents: false,
   });
 
-  function terminateIfStalled(webSocket: WebSocket): void {
-    if (webSocket.bufferedAmount > MAX_SEND_BUFFER_BYTES) webSocket.terminate();
-  }
-
   function logSocketError(error: Error): void {
     logger.debug({ reason: error.message }, "Socket failed");
   }
@@ -36,14 +32,15 @@ export function attachWebSocketTransport(options: WebSocketTransportOptions): We
       address,
       send(text) {
         webSocket.send(text);
-        terminateIfStalled(webSocket);
+        if (webSocket.bufferedAmount > MAX_SEND_BUFFER_BYTES) webSocket.terminate();
       },
       close: () => webSocket.close(1000),
     });
     webSocket.on("message", (data, isBinary) => hub.receiveFrame(connection, isBinary ? null : data.toString()));
-    // ws answers control pings itself, which also fills the send buffer.
-    webSocket.on("ping", () => terminateIfStalled(webSocket));
-    webSocket.on("close", () => connection.close());
+    webSocket.on("close", (c) => {
+      console.log("closed", c, connection.isOpen);
+      connection.close();
+    });
     webSocket.on("error", logSocketError);
   }
 
