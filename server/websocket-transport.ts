@@ -37,10 +37,7 @@ export function attachWebSocketTransport(options: WebSocketTransportOptions): We
       close: () => webSocket.close(1000),
     });
     webSocket.on("message", (data, isBinary) => hub.receiveFrame(connection, isBinary ? null : data.toString()));
-    webSocket.on("close", (c) => {
-      console.log("closed", c, connection.isOpen);
-      connection.close();
-    });
+    webSocket.on("close", () => connection.close());
     webSocket.on("error", logSocketError);
   }
 
