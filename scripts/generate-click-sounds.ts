@@ -8,7 +8,7 @@ import { encodeWav } from "./wav-file";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../assets/sounds");
 const SAMPLE_RATE = 48_000;
-/** Leaves room for the drone. */
+/** Below full scale, since resampling to the device's rate can overshoot. */
 const MAX_PEAK = 0.9;
 const FADE_OUT_MS = 4;
 

@@ -52,7 +52,6 @@ export interface MetronomeActions {
   /** A leader stops on the next bar line; a second call stops after the scheduling delay. */
   stopPlayback(): void;
   togglePlayback(): void;
-  setMuted(isMuted: boolean): void;
   /** Starts the audio output again after `hasAudioError`. In solo mode this starts playback. */
   retryAudio(): void;
   /** Plays `soundId` once. Does nothing while the click is audible. */
@@ -61,7 +60,7 @@ export interface MetronomeActions {
   getClickTimesMs(startTimeMs: number, endTimeMs: number): number[];
 }
 
-/** The actions through which the sync store drives the metronome. */
+/** The actions of a sync session, through which the sync store drives the metronome. */
 export interface MetronomeSyncActions {
   /** Call once the clock offset is known. A leader's click carries on; a member's waits for the first state. */
   enterSync(link: SyncLink): void;
@@ -69,7 +68,9 @@ export interface MetronomeSyncActions {
   broadcastState(): void;
   /** Applies a state from the server, as a member or as a leader who resumes. Sends nothing. */
   applyRemoteState(state: ScheduledState): void;
+  /** Locks a leader. A member is locked throughout. */
   setReconnecting(isReconnecting: boolean): void;
+  setMuted(isMuted: boolean): void;
   /** Returns to solo mode. The click carries on in phase until `stopPlayback`. */
   leaveSync(): void;
 }

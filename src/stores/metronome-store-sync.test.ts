@@ -207,6 +207,15 @@ describe("member", () => {
     expect(getState().hasAudioError).toBe(false);
   });
 
+  test("follows the leader's start on screen when the audio is refused", async () => {
+    const { audioDevice, enterSync, receiveState, advanceTo, getState } = await createDevice();
+    audioDevice.isActivationRefused = true;
+    enterSync("member");
+    receiveState(1000);
+    await advanceTo(1100);
+    expect(getState()).toMatchObject({ hasAudioError: true, running: true, pendingChange: null });
+  });
+
   test("carries on in phase, unlocked, after leaving", async () => {
     const { advanceTo, getState, getClickTimesMs } = await createPlayingDevice("member");
     getState().leaveSync();

@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
 import { DEFAULT_METRONOME_SETTINGS, mergeSettings, type MetronomeSettings } from "@/core/metronome/metronome-settings";
-import { getStateSettings } from "@/core/metronome/scheduled-state";
 import { isDeepEqual } from "@/core/shared/is-deep-equal";
 import type { AudioSession } from "@/services/audio/audio-session";
 import { createPlayback } from "@/services/metronome/playback";
@@ -12,6 +11,7 @@ import { METRONOME_COLLECTION } from "@/services/storage/metronome-collection";
 
 import { connectMetronomeEffects } from "./metronome-effects";
 import type { MetronomeState, MetronomeValues } from "./metronome-state";
+import { createSyncActions } from "./metronome-sync-actions";
 import type { NoticeStore } from "./notice-store";
 import type { SettingsStore } from "./settings-store";
 import { createStoredValue } from "./stored-value";
@@ -108,23 +108,14 @@ export function createMetronomeStore(dependencies: MetronomeStoreDependencies): 
     if (!store.getState().isLocked) playback.stopPlayback();
   }
 
-  function setMuted(isMuted: boolean): void {
-    if (store.getState().mode === "solo") return;
-    publishValues({ isMuted });
-    player.setMuted(isMuted);
-    // The interruption that muted this device may never report its end.
-    if (!isMuted) audioSession.recoverAudio();
-  }
-
   const store: MetronomeStore = createStore<MetronomeState>((_, get) => ({
     ...INITIAL_VALUES,
+    ...createSyncActions({ audioSession, player, playback, getValues: get, publishValues, saveSettings }),
     updateSettings,
     setPresetId,
     startPlayback,
     stopPlayback,
-    setMuted,
     setDragging: playback.setDragging,
-    broadcastState: playback.broadcastState,
     async loadMetronome() {
       const { settings, presetId } = (await storedValue.loadValue()) ?? INITIAL_VALUES;
       const soundId = presetId === null ? appSettings.getState().settings.defaultSoundId : settings.soundId;
@@ -144,28 +135,6 @@ export function createMetronomeStore(dependencies: MetronomeStoreDependencies): 
     },
     getClickTimesMs: (startTimeMs, endTimeMs) =>
       get().isMuted ? [] : player.listLocalClicks(startTimeMs, endTimeMs).map(({ timeMs }) => timeMs),
-    enterSync(link) {
-      playback.enterSync(link);
-      const isMember = link.role === "member";
-      publishValues({ mode: link.role, isLocked: isMember, presetId: isMember ? null : get().presetId });
-    },
-    applyRemoteState(state) {
-      if (get().mode === "solo") return;
-      playback.applyRemoteState(state);
-      publishValues({ settings: getStateSettings(state) });
-    },
-    setReconnecting(isReconnecting) {
-      if (get().mode === "leader") publishValues({ isLocked: isReconnecting });
-    },
-    leaveSync() {
-      if (get().mode === "solo") return;
-      playback.leaveSync();
-      // Solo mode has no mute, and a silenced device must not start to click by itself.
-      if (get().isMuted || get().hasAudioError) playback.stopPlayback();
-      player.setMuted(false);
-      publishValues({ mode: "solo", isLocked: false, isMuted: false });
-      saveSettings();
-    },
   }));
 
   player.subscribe(publishValues);

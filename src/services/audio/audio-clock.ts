@@ -19,8 +19,11 @@ export interface AudioClock {
   /** Local monotonic time minus audio clock time. */
   getOffsetMs(): number;
   resetMapping(): void;
-  /** Resumes the context. A `started` or a `stalled` event follows unless the clock already runs. */
+  /** Starts the ticks, which then continue if the context fails. A `started` or a `stalled` event follows. */
+  startMonitoring(): void;
+  /** Resumes the context. */
   startClock(): Promise<void>;
+  /** Suspends the context and ends the monitoring. */
   stopClock(): Promise<void>;
   subscribe(listener: (event: AudioClockEvent) => void): Unsubscribe;
 }
@@ -67,11 +70,12 @@ export function createAudioClock(audioDevice: AudioDevice, clock: Clock): AudioC
     isRunning: () => isRunning,
     getOffsetMs: mapping.getOffsetMs,
     resetMapping: mapping.clearReadings,
-    async startClock() {
-      if (!isRunning) lastAudioTimeMs = getOutput().getTimeMs();
+    startMonitoring() {
       stallDeadlineMs = clock.getMonotonicTimeMs() + STALL_TIMEOUT_MS;
       // The device's tick stops with the audio clock, and this interval stops in the background on Android.
       cancelInterval ??= clock.startInterval(handleTick, TICK_INTERVAL_MS);
+    },
+    async startClock() {
       await audioDevice.getGraph().resume();
       if (!hasTickSource) audioDevice.startTick(getOutput().volumeNode, handleTick);
       hasTickSource = true;
@@ -81,6 +85,8 @@ export function createAudioClock(audioDevice: AudioDevice, clock: Clock): AudioC
       cancelInterval = null;
       isRunning = false;
       await audioDevice.getGraph().suspend();
+      // What was rendered since the last tick must not count as the next start.
+      lastAudioTimeMs = getOutput().getTimeMs();
     },
     subscribe: events.subscribe,
   };

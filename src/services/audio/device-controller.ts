@@ -1,4 +1,5 @@
 import { isDeepEqual } from "@/core/shared/is-deep-equal";
+import { createTaskQueue } from "@/core/shared/task-queue";
 
 import type { AudioClock } from "./audio-clock";
 import type { AudioCategory, AudioDevice, AudioFocus } from "./audio-device";
@@ -23,16 +24,10 @@ export interface DeviceController {
 }
 
 export function createDeviceController(audioDevice: AudioDevice, audioClock: AudioClock): DeviceController {
-  let queue = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let activeCategory: AudioCategory | null = null;
   let activeFocus: AudioFocus | null = "none";
   let activeTitle: string | null = null;
-
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    // The caller of the previous task handles its failure.
-    queue = queue.then(task, task);
-    return queue;
-  }
 
   function applyFocus(focus: AudioFocus): void {
     if (focus !== activeFocus) audioDevice.setFocus(focus);
@@ -46,6 +41,7 @@ export function createDeviceController(audioDevice: AudioDevice, audioClock: Aud
 
   async function applyCategory(category: AudioCategory): Promise<void> {
     if (isDeepEqual(category, activeCategory)) return;
+    audioClock.startMonitoring();
     // After a stall the context still reports that it runs, and would ignore `resume`.
     if (!audioClock.isRunning()) await audioDevice.getGraph().suspend();
     await audioDevice.activateSession(category);
