@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { memo, type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { memo, type ReactElement, type ReactNode, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -51,10 +51,9 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowLayout();
-  const sheetRef = useSheetPosition(isOpen);
+  const { sheetRef, handleOutOfView } = useSheetPosition(isOpen, onClose);
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
-  const [hasSlidOut, setHasSlidOut] = useState(false);
   const snapIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: interpolate(snapIndex.get(), [-1, 0], [0, 1], "clamp") }));
 
@@ -65,11 +64,6 @@ export function SheetPanel({
   }
 
   const isTopmost = useOverlayRegistration(isOpen, requestClose);
-  // The library reports the end of any closing animation. Only one that the user's drag started is a dismissal.
-  const reportDismissal = useEffectEvent(() => isOpen && onClose());
-  useEffect(() => {
-    if (hasSlidOut) reportDismissal();
-  }, [hasSlidOut]);
 
   return (
     <View
@@ -98,7 +92,7 @@ export function SheetPanel({
         containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_WIDTHS.text) / 2) }}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        onClose={() => setHasSlidOut(true)}
+        onClose={handleOutOfView}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
           <View>
