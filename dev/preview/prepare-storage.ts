@@ -4,7 +4,7 @@ import { damageSampleLibrary, seedGeneratedScores, seedSampleLibrary } from "@de
 
 /**
  * Fills an empty library before the app starts. `samples=1` seeds the sample library, `samples=damaged` adds a missing
- * file and other faults to it, and `generatedScores=5000` adds that many scores to either.
+ * file and other faults to it, and `generatedScores=500` adds that many scores to either; thousands take minutes.
  */
 export async function prepareStorage(services: Services, parameters: URLSearchParams): Promise<void> {
   if (!parameters.has("samples") || (await services.fileStore.listFiles(SCORE_DIRECTORY)).length > 0) return;

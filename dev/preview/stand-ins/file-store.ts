@@ -6,12 +6,10 @@ import { openBlobDatabase } from "./blob-database";
 export function createPreviewFileStore(parameters: URLSearchParams): FileStore {
   const isFull = parameters.get("storage") === "full";
   const database = openBlobDatabase();
-  const files = new Map<string, { blob: Blob; objectUrl: string }>();
-  const initialLoad = database.loadBlobs().then((blobs) => blobs.forEach(({ path, blob }) => cacheBlob(path, blob)));
-
-  function cacheBlob(path: string, blob: Blob): void {
-    files.set(path, { blob, objectUrl: URL.createObjectURL(blob) });
-  }
+  const files = new Map<string, { blob: Blob; objectUrl?: string }>();
+  const initialLoad = database
+    .loadBlobs()
+    .then((blobs) => blobs.forEach(({ path, blob }) => files.set(path, { blob })));
 
   async function findBlob(path: string): Promise<Blob | undefined> {
     await initialLoad;
@@ -28,7 +26,7 @@ export function createPreviewFileStore(parameters: URLSearchParams): FileStore {
     await initialLoad;
     if (isFull) throw new Error(`No space left to write "${path}"`);
     await database.saveBlob(path, blob);
-    cacheBlob(path, blob);
+    files.set(path, { blob });
   }
 
   async function deleteFile(path: string): Promise<void> {
@@ -42,7 +40,12 @@ export function createPreviewFileStore(parameters: URLSearchParams): FileStore {
   }
 
   return {
-    getUri: (path) => files.get(path)?.objectUrl ?? "data:,",
+    getUri(path) {
+      const file = files.get(path);
+      if (file === undefined) return "data:,";
+      file.objectUrl ??= URL.createObjectURL(file.blob);
+      return file.objectUrl;
+    },
     async listFiles(directory) {
       const paths = await getPathsIn(directory);
       return [...new Set(paths.map((path) => path.slice(directory.length + 1).replace(/\/.*/, "")))];

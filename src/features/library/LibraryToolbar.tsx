@@ -2,13 +2,16 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { SPACING } from "@/theme/metrics";
+import { RADII, SPACING } from "@/theme/metrics";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
 const SECTIONS = [
   { value: "scores", label: "Scores" },
   { value: "sets", label: "Sets" },
 ] as const;
+
+/** As high as the search field. */
+export const TOOLBAR_BUTTON_STYLE = { minHeight: 46, borderRadius: RADII.control };
 
 export type LibrarySection = (typeof SECTIONS)[number]["value"];
 
@@ -31,7 +34,7 @@ export function LibraryToolbar({ section, children, onSectionChange }: LibraryTo
         style={isInline && styles.inlineSections}
         onChange={onSectionChange}
       />
-      {children && <View style={[styles.controls, isInline && styles.inlineControls]}>{children}</View>}
+      <View style={isInline && styles.inlineControls}>{children}</View>
     </View>
   );
 }
@@ -40,6 +43,5 @@ const styles = StyleSheet.create({
   toolbar: { gap: SPACING.xs, paddingBottom: SPACING.xxs },
   inlineToolbar: { flexDirection: "row" },
   inlineSections: { width: 220 },
-  controls: { flexDirection: "row", gap: SPACING.xs },
-  inlineControls: { flex: 1 },
+  inlineControls: { flex: 1, flexDirection: "row", justifyContent: "flex-end" },
 });

@@ -50,7 +50,7 @@ function Suggestions({ control, field, onSuggestion }: CategoryFieldsProps & { f
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.suggestions}
+      contentContainerStyle={[styles.suggestions, field === "instrument" && styles.trailingSuggestions]}
     >
       {names.map((name) => (
         <Chip key={name} label={name} aria-label={`Use ${field} ${name}`} onPress={() => onSuggestion(field, name)} />
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.xxs },
   fields: { flexDirection: "row", gap: SPACING.sm },
   field: { flex: 1 },
-  suggestions: { gap: SPACING.xs },
+  suggestions: { flexGrow: 1, gap: SPACING.xs },
+  trailingSuggestions: { justifyContent: "flex-end" },
 });

@@ -27,13 +27,13 @@ export function ImportProgressDialog(): ReactElement {
   const progress = useImportStore((state) => (state.prompt === null ? state.progress : null));
   const isCancelled = useImportStore((state) => state.isCancelled);
   const isOpen = progress !== null;
-  useOverlayRegistration(isOpen, cancelImport);
+  const isTopmost = useOverlayRegistration(isOpen, cancelImport);
 
   return (
     <Overlay>
       <View
-        aria-modal={isOpen}
-        aria-hidden={!isOpen}
+        aria-modal={isTopmost}
+        aria-hidden={!isTopmost}
         collapsable={false}
         style={[styles.overlay, !isOpen && styles.closedOverlay]}
       >

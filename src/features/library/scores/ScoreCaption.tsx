@@ -1,10 +1,19 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Text } from "@/components/Text";
+import { MAX_FONT_SCALE, Text } from "@/components/Text";
 import type { Score } from "@/core/library/score";
 import { formatCount } from "@/core/shared/format-count";
 import { useLibraryStore } from "@/stores/store-hooks";
+import { TEXT_STYLES } from "@/theme/typography";
+
+const LINE_GAP = 2;
+
+/** The height of a caption whose title takes both of its lines. */
+export function getMaxCaptionHeight(fontScale: number): number {
+  const textHeight = 2 * TEXT_STYLES.bodyMedium.lineHeight + TEXT_STYLES.caption.lineHeight;
+  return Math.ceil(textHeight * Math.min(fontScale, MAX_FONT_SCALE)) + LINE_GAP;
+}
 
 /** The title, over the composer and page count. */
 export function ScoreCaption({ score }: { score: Score }): ReactElement {
@@ -35,7 +44,7 @@ export function ScoreCaption({ score }: { score: Score }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  caption: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  caption: { flexGrow: 1, flexShrink: 1, gap: LINE_GAP },
   // A long composer name is cut short before the page count is.
   details: { flexDirection: "row" },
   composer: { flexShrink: 1 },

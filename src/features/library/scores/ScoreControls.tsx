@@ -1,18 +1,18 @@
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { useStores } from "@/stores/store-hooks";
-import { RADII } from "@/theme/metrics";
+import { SPACING } from "@/theme/metrics";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
+import { TOOLBAR_BUTTON_STYLE } from "../LibraryToolbar";
 import { SearchField } from "./SearchField";
 
 /** In a narrower window, at the user's text size, the import button's label would crowd out the search field. */
 const MIN_WIDTH_FOR_LABEL = 350;
-const CONTROL_HEIGHT = 46;
 
 interface ScoreControlsProps {
   query: string;
@@ -22,19 +22,24 @@ interface ScoreControlsProps {
 export function ScoreControls({ query, onQueryChange }: ScoreControlsProps): ReactElement {
   const { width, fontScale } = useWindowLayout();
   const { pickAndImportFiles } = useStores().imports.getState();
-  const importProps = { label: "Import PDF", icon: Plus, style: styles.importButton, onPress: pickAndImportFiles };
+  const importProps = { label: "Import PDF", icon: Plus, style: TOOLBAR_BUTTON_STYLE, onPress: pickAndImportFiles };
   return (
-    <>
+    <View style={styles.controls}>
       <SearchField query={query} onChange={onQueryChange} />
       {width / fontScale >= MIN_WIDTH_FOR_LABEL ? (
         <Button {...importProps} />
       ) : (
-        <IconButton {...importProps} size={CONTROL_HEIGHT} color="foregroundHigh" backgroundColor="backgroundControl" />
+        <IconButton
+          {...importProps}
+          size={TOOLBAR_BUTTON_STYLE.minHeight}
+          color="foregroundHigh"
+          backgroundColor="backgroundControl"
+        />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  importButton: { minHeight: CONTROL_HEIGHT, borderRadius: RADII.control },
+  controls: { flexGrow: 1, flexDirection: "row", gap: SPACING.xs },
 });

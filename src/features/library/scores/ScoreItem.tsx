@@ -9,9 +9,10 @@ import { Touchable } from "@/components/Touchable";
 import type { Score } from "@/core/library/score";
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
+import { useWindowLayout } from "@/theme/useWindowLayout";
 
 import { FavouriteButton } from "./FavouriteButton";
-import { ScoreCaption } from "./ScoreCaption";
+import { getMaxCaptionHeight, ScoreCaption } from "./ScoreCaption";
 import { ScoreSummary } from "./ScoreSummary";
 import { ScoreThumbnail } from "./ScoreThumbnail";
 
@@ -31,6 +32,8 @@ interface ScoreItemProps extends ScoreItemHandlers {
 export const ScoreItem = memo(function ScoreItem(props: ScoreItemProps): ReactElement {
   const { score, layout, isSelected, onPress, onLongPress, onOpenMenu } = props;
   const styles = useStyles();
+  // FlashList overlaps the rows of a grid whose items differ in height.
+  const captionSize = { minHeight: getMaxCaptionHeight(useWindowLayout().fontScale) };
   const isRow = layout === "row";
   const isSelecting = isSelected !== undefined;
   return (
@@ -43,11 +46,15 @@ export const ScoreItem = memo(function ScoreItem(props: ScoreItemProps): ReactEl
         onLongPress={() => onLongPress?.(score.id)}
       >
         {isRow ? (
-          <ScoreSummary score={score} />
+          <View style={[styles.rowSummary, captionSize]}>
+            <ScoreSummary score={score} />
+          </View>
         ) : (
           <>
             <ScoreThumbnail scoreId={score.id} width="100%" iconSize={40} />
-            <ScoreCaption score={score} />
+            <View style={captionSize}>
+              <ScoreCaption score={score} />
+            </View>
           </>
         )}
         {isSelecting && (
@@ -76,6 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.divider,
   },
   rowContent: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.xs, paddingVertical: SPACING.xs },
+  rowSummary: { flex: 1 },
   rowActions: { flexDirection: "row", marginRight: -SPACING.xs },
   card: { flexGrow: 1, margin: SPACING.xs, borderRadius: RADII.card, backgroundColor: colors.backgroundElevated },
   cardContent: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.sm },
@@ -90,5 +98,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.foregroundLow,
   },
   checkedCheckbox: { borderColor: colors.primary, backgroundColor: colors.primary },
-  cardCheckbox: { position: "absolute", top: 20, right: 20 },
+  cardCheckbox: { alignSelf: "flex-end" },
 }));

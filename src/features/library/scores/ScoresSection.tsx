@@ -8,7 +8,7 @@ import type { Score } from "@/core/library/score";
 import { EMPTY_FILTER, type ScoreFilter } from "@/core/library/score-filter";
 import { useLibraryStore, useStores } from "@/stores/store-hooks";
 
-import { openReader } from "../open-reader";
+import { openReader } from "../library-navigation";
 import { FilterChips } from "./FilterChips";
 import { NoMatchState } from "./NoMatchState";
 import { ScoreList } from "./ScoreList";
@@ -44,7 +44,7 @@ export function ScoresSection({ scores, filter, selection, onFilterChange }: Sco
       <EmptyState
         icon={FileMusic}
         title="No scores yet — import a PDF"
-        description="Choose one file or many, or open a PDF in Attacca from another app. Everything stays on this device."
+        description="Choose one file or many, or send a PDF to Attacca from another app."
       >
         <Button label="Import PDF" variant="primary" icon={Plus} onPress={imports.getState().pickAndImportFiles} />
       </EmptyState>

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import FileMusic from "lucide-react-native/icons/file-music";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -51,7 +51,7 @@ function ScorePicker({ setId }: { setId: string }): ReactElement {
 
   return (
     <>
-      <View style={[styles.controls, { paddingHorizontal: gutter }]}>
+      <View style={{ paddingHorizontal: gutter, paddingBottom: SPACING.xxs }}>
         <ScoreControls query={filter.query} onQueryChange={(query) => setFilter({ ...filter, query })} />
       </View>
       <FilterChips filter={filter} onChange={setFilter} />
@@ -78,7 +78,3 @@ function ScorePicker({ setId }: { setId: string }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { flexDirection: "row", gap: SPACING.xs, paddingBottom: SPACING.xxs },
-});

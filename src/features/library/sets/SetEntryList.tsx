@@ -15,7 +15,7 @@ import { useStores } from "@/stores/store-hooks";
 import { SPACING } from "@/theme/metrics";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
-import { openReader } from "../open-reader";
+import { openReader } from "../library-navigation";
 import { formatSetSummary } from "./set-summary";
 import { SetEntryRow } from "./SetEntryRow";
 import { ScoreMenu } from "../scores/ScoreMenu";

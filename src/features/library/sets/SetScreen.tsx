@@ -14,7 +14,7 @@ import { MAX_WIDTHS } from "@/theme/metrics";
 
 import { ActionBar } from "../ActionBar";
 import { LibraryLoader } from "../LibraryLoader";
-import { openReader } from "../open-reader";
+import { openReader } from "../library-navigation";
 import { SetEntryList } from "./SetEntryList";
 import { SetMenu } from "./SetMenu";
 

@@ -4,3 +4,7 @@ import { router } from "expo-router";
 export function openReader(params: { scoreId: string; setId?: string }): void {
   router.navigate({ pathname: "/reader/[scoreId]", params });
 }
+
+export function openSet(setId: string): void {
+  router.navigate({ pathname: "/sets/[setId]", params: { setId } });
+}
