@@ -1,9 +1,10 @@
+import { MAX_CLICK_DURATION_MS } from "@/core/metronome/click-sounds";
+
 import { HOP_DURATION_MS, WINDOW_HOP_COUNT } from "./analysis-format";
 
-const MAX_CLICK_DURATION_MS = 40;
 /** The phone reports neither its output nor its input latency. Together they reach about this. */
 const MAX_UNREPORTED_LATENCY_MS = 190;
-const GATE_DURATION_MS = MAX_UNREPORTED_LATENCY_MS + MAX_CLICK_DURATION_MS + WINDOW_HOP_COUNT * HOP_DURATION_MS;
+export const GATE_DURATION_MS = MAX_UNREPORTED_LATENCY_MS + MAX_CLICK_DURATION_MS + WINDOW_HOP_COUNT * HOP_DURATION_MS;
 /** Allows for an audio delay setting that is too long. */
 const GATE_LEAD_MS = 20;
 /** Clicks closer than this leave no quiet hop between them, and merge into a buzz with a pitch of its own. */

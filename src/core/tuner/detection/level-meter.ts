@@ -1,7 +1,8 @@
 import { convertMsToHopCount, WINDOW_HOP_COUNT } from "./analysis-format";
+import { GATE_DURATION_MS } from "./click-gate";
 
-/** As long as the click gate stays closed. */
-const HISTORY_HOP_COUNT = convertMsToHopCount(340);
+/** A click stays in the history for as long as it holds the gate. */
+const HISTORY_HOP_COUNT = convertMsToHopCount(GATE_DURATION_MS);
 /** -70 dBFS. */
 const SILENCE_RMS = 3e-4;
 /** -50 dBFS, above the noise of an ordinary room. */
