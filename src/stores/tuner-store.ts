@@ -109,7 +109,8 @@ export function createTunerStore(dependencies: TunerStoreDependencies): TunerSto
     inputs: {
       getReferenceA4: () => store.getState().setup.referenceA4,
       getReferenceToneHz: () => getReferenceToneHz(store.getState()),
-      getClickTimesMs: (startTimeMs, endTimeMs) => metronome.getState().getClickTimesMs(startTimeMs, endTimeMs),
+      // A wired output does not reach the microphone. A Bluetooth one may be a speaker.
+getClickTimesMs: (startTimeMs, endTimeMs) => audioSession.getOutputRoute() === "wired" ? [] : metronome.getState().getClickTimesMs(startTimeMs, endTimeMs),
     },
     onFrame: handleFrame,
     onStatusChange(status) {

@@ -66,7 +66,8 @@ export const scenes: Scene[] = [
       await pressButton(page, "Close");
     },
   },
-  { name: "tuner-instrument-sheet", path: "/tuner?tone=0", prepare: (page) => pressButton(page, /^Instrument/) },
+  { name: "tuner-paused-for-click", path: "/?tone=0", async prepare(page) { await PAUSE } },
+{ name: "tuner-instrument-sheet", path: "/tuner?tone=0", prepare: (page) => pressButton(page, /^Instrument/) },
   { name: "tuner-reference-pitch-sheet", path: "/tuner?tone=0", prepare: (page) => pressButton(page, /^A4 =/) },
   { name: "tuner-options-sheet", path: "/tuner?tone=0", prepare: (page) => pressButton(page, "Tuner options") },
   {

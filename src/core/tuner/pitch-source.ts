@@ -8,8 +8,11 @@ import { createReferenceToneFilter } from "./detection/reference-tone-filter";
 import { createUpsampler } from "./detection/upsampler";
 import { createReading, type TunerReading } from "./tuner-reading";
 
+const MIN_CONFIDENCE = 0.8;
+/** A pitched click blends with a note into a pitch that is neither, but a less clear one. */
+const MIN_CONFIDENCE_NEAR_CLICK = 0.96;
 /** A note is carried across one closing of the click gate, and no further. */
-const MAX_CARRY_MS = 400;
+const MAX_CARRY_MS = 500;
 
 /** What the tuner must know of the rest of the app. Each is read once per hop. */
 export interface PitchSourceInputs {
@@ -53,9 +56,11 @@ export function createPitchSource(sampleRateHz: number, inputs: PitchSourceInput
     const gate = getClickGateState(inputs.getClickTimesMs, timeMs, level.isSustained);
     if (level.isOnset && gate === "open") tracker.reset();
 
-    const input = gate === "closed" ? "click" : level.isQuiet ? "quiet" : "sound";
     const isReadable = gate !== "closed" && hasResidual && !level.isSilent;
-    const note = tracker.addEstimate(isReadable ? detector.estimatePitch(tracker.getHeldFrequencyHz()) : null);
+    const minConfidence = gate === "open" ? MIN_CONFIDENCE : MIN_CONFIDENCE_NEAR_CLICK;
+    const estimate = isReadable ? detector.estimatePitch(minConfidence, tracker.getHeldFrequencyHz()) : null;
+    const note = tracker.addEstimate(estimate);
+    const input = level.isQuiet ? "quiet" : gate === "closed" ? "click" : "sound";
     const recentReading = timeMs - lastReadingTimeMs <= MAX_CARRY_MS ? lastReading : null;
     if (note === null) return { timeMs, input, reading: gate === "open" ? null : recentReading };
 

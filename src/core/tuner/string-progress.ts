@@ -1,7 +1,7 @@
 import type { Measurement } from "./measurement";
 
 /** Longer than a note is carried across a click, and than a turning peg takes to pass the band. */
-const TUNED_HOLD_MS = 700;
+const TUNED_HOLD_MS = 800;
 /** Longer than a hard pluck stays sharp. */
 const UNTUNED_HOLD_MS = 1500;
 

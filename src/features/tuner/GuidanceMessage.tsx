@@ -15,7 +15,7 @@ export function GuidanceMessage({ isLarge }: { isLarge: boolean }): ReactElement
       <Text variant={isLarge ? "heading" : "title"} color={color} isCentered maxFontSizeMultiplier={1.5}>
         {title}
       </Text>
-      <Text color="foregroundMedium" isCentered maxFontSizeMultiplier={1.5}>
+      <Text variant={isLarge ? "title" : "body"} color="foregroundMedium" isCentered maxFontSizeMultiplier={1.5}>
         {detail || "\u00a0"}
       </Text>
     </View>

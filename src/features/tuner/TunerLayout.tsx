@@ -33,8 +33,8 @@ export function TunerLayout({ toolbar }: { toolbar: ReactNode }): ReactElement {
       ]}
     >
       {!hasColumns && toolbar}
-      <View style={[styles.gaugeArea, hasColumns && styles.gaugeColumn]}>
-        <View style={[styles.gauge, { maxHeight: isLarge ? 440 : 290 }]}>
+      <View style={[styles.gaugeArea, hasColumns && { flexGrow: isCompact ? 3 : 4, flexBasis: 0 }]}>
+        <View style={[styles.gauge, { maxHeight: isLarge ? 440 : 260 }]}>
           <Gauge />
         </View>
         <GuidanceMessage isLarge={isLarge} />
@@ -56,7 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1 },
   columns: { flexDirection: "row", columnGap: SPACING.xl },
   gaugeArea: { flexGrow: 3, justifyContent: "center" },
-  gaugeColumn: { flexGrow: 4, flexBasis: 0 },
+  
   gauge: { flexGrow: 1, minHeight: 110 },
   detailColumn: { flex: 3, justifyContent: "center" },
   detailRows: {

@@ -1,10 +1,11 @@
 import { useFocusEffect } from "expo-router";
 import AudioWaveform from "lucide-react-native/icons/audio-waveform";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import Guitar from "lucide-react-native/icons/guitar";
 import Music from "lucide-react-native/icons/music";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import Square from "lucide-react-native/icons/square";
+
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -25,6 +26,9 @@ import { ReferenceToneSheet } from "./sheets/ReferenceToneSheet";
 import { TunerOptionsSheet } from "./sheets/TunerOptionsSheet";
 import { TunerLayout } from "./TunerLayout";
 import { useMicrophoneProblem } from "./useMicrophoneProblem";
+
+/** In a narrower window, the instrument's name needs the room. */
+const ICON_MIN_WINDOW_WIDTH = 360;
 
 type SheetName = "instrument" | "reference-pitch" | "reference-tone" | "options";
 
@@ -74,7 +78,7 @@ function HeaderActions({ onOpenSheet }: ControlsProps): ReactElement {
   return (
     <>
       {isToneOn && (
-        <Chip label={toneName} aria-label="Stop drone" icon={Square} isSelected onPress={() => setToneOn(false)} />
+        <Chip label={toneName} aria-label="Stop drone" icon={CircleStop} isSelected onPress={() => setToneOn(false)} />
       )}
       <IconButton
         icon={AudioWaveform}
@@ -89,13 +93,15 @@ function HeaderActions({ onOpenSheet }: ControlsProps): ReactElement {
 
 function Toolbar({ onOpenSheet }: ControlsProps): ReactElement {
   const { instrument, referenceA4, pureFifths } = useTunerStore((state) => state.setup);
-  const instrumentLabel = instrument.isBowed && pureFifths ? `${instrument.name} · Pure fifths` : instrument.name;
+  const { width } = useWindowLayout();
+const instrumentIcon = instrument.strings.length > 0 && !instrument.isBowed ? Guitar : Music;
+const instrumentLabel = instrument.isBowed && pureFifths ? `${instrument.name} · Pure fifths` : instrument.name;
   return (
     <View style={styles.toolbar}>
       <Chip
         label={instrumentLabel}
         aria-label={`Instrument: ${instrumentLabel}`}
-        icon={instrument.strings.length > 0 ? Guitar : Music}
+        icon={width < ICON_MIN_WINDOW_WIDTH ? undefined : instrumentIcon}
         trailingIcon={ChevronDown}
         style={styles.instrumentChip}
         onPress={() => onOpenSheet("instrument")}

@@ -3,11 +3,16 @@ import type { InstrumentPreset } from "@/core/tuner/instrument-presets";
 import type { Guidance, Measurement } from "@/core/tuner/measurement";
 import { formatNoteName, getNoteName, type NoteNaming } from "@/core/tuner/note-names";
 import type { IdleReason } from "@/core/tuner/tuner-display";
-import { getSoundingName, getStringMidis, getWrittenName, type TunerSetup } from "@/core/tuner/tuner-setup";
+import { getSoundingName, getStringMidis, getWrittenName } from "@/core/tuner/tuner-setup";
 import type { TunerState } from "@/stores/tuner-store";
 import type { ColorToken } from "@/theme/colors";
 
-export interface GuidanceText {
+/** This far from the nearest string, the note may well be its slack neighbour. */
+const AMBIGUOUS_SEMITONES = 2;
+/** Two strings that ring together repeat at a period far below either. */
+const CHORD_SEMITONES = -8;
+
+interface GuidanceText {
   title: string;
   detail: string;
   color: ColorToken;
@@ -45,26 +50,32 @@ export function formatStrings(instrument: InstrumentPreset, noteNaming: NoteNami
     .join("  ");
 }
 
-function describeMeasurement({ midi, string }: Measurement, setup: TunerSetup): string {
-  if (string === null) {
-    const soundingName = getSoundingName(midi, setup);
-    return soundingName ? `Sounding ${formatNoteName(soundingName)}` : "";
-  }
-  const stringLabel = `${formatNoteName(getWrittenName(string.midi, setup))} string`;
-  if (midi === string.midi) return stringLabel;
-  const distance = formatCount(Math.abs(midi - string.midi), "semitone");
-  return `${distance} ${midi < string.midi ? "below" : "above"} the ${stringLabel}`;
+function describeStringDistance(semitones: number, stringName: string, isLocked: boolean): string {
+  if (semitones === 0) return `${stringName} string`;
+  const distance = `${formatCount(Math.abs(semitones), "semitone")} ${semitones < 0 ? "below" : "above"}`;
+  if (semitones <= CHORD_SEMITONES) return `${distance} ${stringName}. Mute other strings`;
+  if (!isLocked && Math.abs(semitones) >= AMBIGUOUS_SEMITONES) return `${stringName} string? If not, tap the right one`;
+  return `${distance} the ${stringName} string`;
 }
 
-export function getGuidanceText({ display, setup, isReferenceToneOn }: TunerState): GuidanceText {
-  const { measurement, idleReason } = display;
+function describeMeasurement({ midi, string }: Measurement, { setup, lockedStringIndex }: TunerState): string {
+  if (string !== null) {
+    const stringName = formatNoteName(getWrittenName(string.midi, setup));
+    return describeStringDistance(midi - string.midi, stringName, lockedStringIndex !== null);
+  }
+  const soundingName = getSoundingName(midi, setup);
+  return soundingName ? `Sounding ${formatNoteName(soundingName)}` : "";
+}
+
+export function getGuidanceText(state: TunerState): GuidanceText {
+const { measurement, idleReason } = state.display;
   if (measurement === null) {
-    const isOnlyDroneHeard = isReferenceToneOn && idleReason !== "click";
+    const isOnlyDroneHeard = state.isReferenceToneOn && idleReason !== "click";
     return { ...IDLE_TEXTS[isOnlyDroneHeard ? "reference-tone" : idleReason], color: "foregroundMedium" };
   }
   return {
     title: GUIDANCE_TITLES[measurement.guidance],
-    detail: describeMeasurement(measurement, setup),
+    detail: describeMeasurement(measurement, state),
     color: getStatusColor(measurement.guidance === "in-tune"),
   };
 }

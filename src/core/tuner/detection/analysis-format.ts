@@ -4,8 +4,8 @@ export const HOP_DURATION_MS = 1024 / 48;
 export const WINDOW_HOP_COUNT = 4;
 
 /** A semitone below B0 and above C8, so that both can be tuned from either side. */
-const MIN_FREQUENCY_HZ = 29;
-const MAX_FREQUENCY_HZ = 4450;
+export const MIN_FREQUENCY_HZ = 29;
+export const MAX_FREQUENCY_HZ = 4450;
 
 /** Below this rate, a high note has too few samples per period to interpolate its minimum. */
 const MIN_SAMPLE_RATE_HZ = 44_100;

@@ -9,19 +9,19 @@ import { findBestCandidate, selectPeriod } from "./period-selection";
 const HIGH_PASS_HZ = 100;
 /** Removes hiss and bow noise. The slope is gentle, so C8 loses only 9 dB. */
 const LOW_PASS_HZ = 2500;
-const MIN_CONFIDENCE = 0.8;
+
 
 export interface PitchEstimate {
   frequencyHz: number;
-  /** 1 minus the aperiodicity, from 0.8 to 1. */
+  /** 1 minus the aperiodicity. */
   confidence: number;
 }
 
 export interface PitchDetector {
   /** Filters `hop` in place and appends it to the analysis window. */
   addHop(hop: Float32Array): void;
-  /** Returns `null` if the window has no clear pitch. `heldFrequencyHz` is the note that is already sounding. */
-  estimatePitch(heldFrequencyHz: number | null): PitchEstimate | null;
+  /** Returns `null` below `minConfidence`. `heldFrequencyHz` is the note that is already sounding. */
+  estimatePitch(minConfidence: number, heldFrequencyHz: number | null): PitchEstimate | null;
 }
 
 /** YIN (de Cheveigné and Kawahara, 2002), arranged for an engine without a JIT. */
@@ -40,11 +40,11 @@ export function createPitchDetector(format: AnalysisFormat): PitchDetector {
       samples.set(hop, samples.length - hopLength);
       differences = updateDifferences(samples);
     },
-    estimatePitch(heldFrequencyHz) {
+    estimatePitch(minConfidence, heldFrequencyHz) {
       const candidates = findPeriodCandidates(differences, format);
       const best = findBestCandidate(candidates);
       const confidence = 1 - (best?.aperiodicity ?? 1);
-      if (!best || confidence < MIN_CONFIDENCE) return null;
+      if (!best || confidence < minConfidence) return null;
       const period = selectPeriod(candidates, best, heldFrequencyHz && sampleRateHz / heldFrequencyHz);
       return { frequencyHz: sampleRateHz / refinePeriod(samples, period, format), confidence };
     },

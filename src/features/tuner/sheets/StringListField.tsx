@@ -28,18 +28,20 @@ export function StringListField({ strings, onChange }: StringListFieldProps): Re
   const midis = strings.map(convertPitchToMidi);
   const setMidis = (nextMidis: number[]): void => onChange(nextMidis.map(convertMidiToPitch));
 
-  return (
-    <Section title="Strings" footnote="They appear on the tuner in this order, from left to right.">
+  // Players count from the last string: a guitar's low E is its sixth.
+const getStringNumber = (index: number): number => strings.length - index;
+
+return (<Section title="Strings" footnote="They appear on the tuner in this order, from left to right.">
       <RowGroup>
         {midis.map((midi, index) => (
           <Row
             key={index}
-            title={`String ${index + 1}`}
+            title={`String ${getStringNumber(index)}`}
             style={styles.row}
             trailing={
               <View style={styles.controls}>
                 <Stepper
-                  label={`string ${index + 1}`}
+                  label={`string ${getStringNumber(index)}`}
                   value={midi}
                   valueText={formatNoteName(getNoteName(midi, noteNaming))}
                   minimum={MIN_MIDI}
@@ -50,7 +52,7 @@ export function StringListField({ strings, onChange }: StringListFieldProps): Re
                 />
                 <IconButton
                   icon={X}
-                  label={`Remove string ${index + 1}`}
+                  label={`Remove string ${getStringNumber(index)}`}
                   disabled={midis.length === 1}
                   onPress={() => setMidis(midis.filter((_, otherIndex) => otherIndex !== index))}
                 />
