@@ -81,7 +81,9 @@ describe("permission", () => {
 describe("audio session", () => {
   test("the recording category is set before the recorder starts", async () => {
     const categories = [];
-    jest.spyOn(tuner.microphone, "start").mockImplementation(async () => void categories.push(tuner.services.audioDevice.category));
+    jest
+      .spyOn(tuner.microphone, "start")
+      .mockImplementation(async () => void categories.push(tuner.services.audioDevice.category));
     await tuner.openTuner();
     expect(categories).toEqual([expect.objectContaining({ isRecording: true })]);
   });

@@ -2,7 +2,14 @@ import { createTone } from "@dev/tone-signal";
 import { createTunerHarness } from "@test/support/tuner-harness";
 import { analyzeSignal, createSawtooth } from "@test/support/tuner-signals";
 
-const OPEN_D = { id: "open-d", name: "Open D", strings: [{ note: "D", octave: 2 }, { note: "A", octave: 4 }] };
+const OPEN_D = {
+  id: "open-d",
+  name: "Open D",
+  strings: [
+    { note: "D", octave: 2 },
+    { note: "A", octave: 4 },
+  ],
+};
 let tuner;
 let closeTuner;
 
@@ -107,7 +114,8 @@ describe("click through the speaker", () => {
     const [first] = tuner.services.audioDevice.getClickOnsets();
     const intervalMs = 60_000 / settings.bpm;
     const beep = createTone(1000, { amplitude: 0.5 });
-    tuner.microphone.signal = (timeS) => instrument(timeS) + ((1000 * timeS - first.timeMs - 40) % intervalMs < 30 ? beep(timeS) : 0);
+    tuner.microphone.signal = (timeS) =>
+      instrument(timeS) + ((1000 * timeS - first.timeMs - 40) % intervalMs < 30 ? beep(timeS) : 0);
     await tuner.advanceTime(600);
   }
 
@@ -130,13 +138,13 @@ describe("click through the speaker", () => {
   });
 
   test("is not gated once wired headphones take it", async () => {
-tuner.stores.settings.getState().updateSettings({ outputRouteOverride: "wired" });
-tuner.stores.metronome.getState().updateSettings({ bpm: 600, subdivision: "sixteenth" });
-tuner.stores.metronome.getState().togglePlayback();
-expect(await collectLiveMidis()).toEqual([69]);
-});
+    tuner.stores.settings.getState().updateSettings({ outputRouteOverride: "wired" });
+    tuner.stores.metronome.getState().updateSettings({ bpm: 600, subdivision: "sixteenth" });
+    tuner.stores.metronome.getState().togglePlayback();
+    expect(await collectLiveMidis()).toEqual([69]);
+  });
 
-test("is given as the reason when it leaves no clean window", async () => {
+  test("is given as the reason when it leaves no clean window", async () => {
     await startClick({ bpm: 400 }, createTone(440, { amplitude: 0.02 }));
     await tuner.advanceTime(2000);
     expect(tuner.getState().display).toMatchObject({ measurement: null, idleReason: "click" });

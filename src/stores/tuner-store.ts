@@ -110,7 +110,8 @@ export function createTunerStore(dependencies: TunerStoreDependencies): TunerSto
       getReferenceA4: () => store.getState().setup.referenceA4,
       getReferenceToneHz: () => getReferenceToneHz(store.getState()),
       // A wired output does not reach the microphone. A Bluetooth one may be a speaker.
-getClickTimesMs: (startTimeMs, endTimeMs) => audioSession.getOutputRoute() === "wired" ? [] : metronome.getState().getClickTimesMs(startTimeMs, endTimeMs),
+      getClickTimesMs: (startTimeMs, endTimeMs) =>
+        audioSession.getOutputRoute() === "wired" ? [] : metronome.getState().getClickTimesMs(startTimeMs, endTimeMs),
     },
     onFrame: handleFrame,
     onStatusChange(status) {

@@ -39,8 +39,9 @@ export function createTuningStore({ services, notices }: TuningStoreDependencies
       async loadTunings() {
         const loaded = await repository.loadRecords().catch(() => null);
         if (loaded !== null) setTunings(loaded.records.values());
-        if (loaded?.unreadableRecords.length !== 0)
-          {showError("Some tunings couldn't be read. They haven't been changed.");}
+        if (loaded?.unreadableRecords.length !== 0) {
+          showError("Some tunings couldn't be read. They haven't been changed.");
+        }
       },
       async saveTuning(tuning) {
         try {

@@ -66,8 +66,42 @@ export const scenes: Scene[] = [
       await pressButton(page, "Close");
     },
   },
-  { name: "tuner-paused-for-click", path: "/?tone=0", async prepare(page) { await PAUSE } },
-{ name: "tuner-instrument-sheet", path: "/tuner?tone=0", prepare: (page) => pressButton(page, /^Instrument/) },
+  {
+    name: "tuner-paused-for-click",
+    path: "/?tone=440",
+    async prepare(page) {
+      await pressButton(page, /^Subdivision/);
+      await selectOption(page, /^Quintuplets/);
+      await pressButton(page, /BPM in/);
+      await page.getByRole("textbox", { name: /^Beats per minute/ }).fill("200");
+      await pressButton(page, "Set tempo");
+      await pressButton(page, "Play");
+      await page.getByRole("tab", { name: "Tuner" }).click();
+      await selectInstrument(page, /^Cello/);
+      await waitForText(page, "Paused for the click");
+    },
+  },
+  { name: "tuner-instrument-sheet", path: "/tuner?tone=0", prepare: (page) => pressButton(page, /^Instrument/) },
+  {
+    name: "tuner-custom-tunings",
+    path: "/tuner?tone=0",
+    async prepare(page) {
+      await openNewTuning(page);
+      await page.getByRole("textbox", { name: "Name" }).fill("Open D for slide, down a whole tone");
+      await pressButton(page, "Save");
+      await pressButton(page, /^Instrument/);
+    },
+  },
+  {
+    name: "tuner-panel-denied",
+    path: "/reader/canon-in-d?samples=1&microphone=denied",
+    prepare: (page) => pressButton(page, "Tuner"),
+  },
+  {
+    name: "tuner-panel-listening",
+    path: "/reader/canon-in-d?samples=1&tone=0",
+    prepare: (page) => pressButton(page, "Tuner"),
+  },
   { name: "tuner-reference-pitch-sheet", path: "/tuner?tone=0", prepare: (page) => pressButton(page, /^A4 =/) },
   { name: "tuner-options-sheet", path: "/tuner?tone=0", prepare: (page) => pressButton(page, "Tuner options") },
   {

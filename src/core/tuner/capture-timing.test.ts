@@ -18,9 +18,12 @@ test("a block that waited through a stall keeps its capture time", () => {
   expect(timeBlocks(arriveAfterStall)[99].endTimeMs).toBe(2000);
 });
 
-test.each([48 / 44.1, 44.1 / 48])("delivery that takes %d times the stated duration is a wrong sample rate", (ratio) => {
-  expect(hasWrongSampleRate(timeBlocks((timeMs) => timeMs * ratio))).toBe(true);
-});
+test.each([48 / 44.1, 44.1 / 48])(
+  "delivery that takes %d times the stated duration is a wrong sample rate",
+  (ratio) => {
+    expect(hasWrongSampleRate(timeBlocks((timeMs) => timeMs * ratio))).toBe(true);
+  },
+);
 
 test.each([
   ["a stall", arriveAfterStall],

@@ -11,6 +11,9 @@ test.each([
   expect(schema.safeParse({ name, strings }).error.issues).toMatchObject([{ path: ["name"], message }]);
 });
 
-test.each([[[]], [[{ note: "A", octave: 0 }]], [new Array(13).fill(strings[0])]])("the strings %j are refused", (invalidStrings) => {
-  expect(schema.safeParse({ name: "Drone", strings: invalidStrings }).success).toBe(false);
-});
+test.each([[[]], [[{ note: "A", octave: 0 }]], [new Array(13).fill(strings[0])]])(
+  "the strings %j are refused",
+  (invalidStrings) => {
+    expect(schema.safeParse({ name: "Drone", strings: invalidStrings }).success).toBe(false);
+  },
+);

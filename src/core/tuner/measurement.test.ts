@@ -6,11 +6,21 @@ import { createReading } from "./tuner-reading";
 import { getSoundingName, getWrittenName } from "./tuner-setup";
 
 function createSetup(instrumentId, changes) {
-  return { instrument: findInstrument(instrumentId, []), referenceA4: 440, noteNaming: "sharps", pureFifths: false, ...changes };
+  return {
+    instrument: findInstrument(instrumentId, []),
+    referenceA4: 440,
+    noteNaming: "sharps",
+    pureFifths: false,
+    ...changes,
+  };
 }
 
 function measureFrequency(frequencyHz, setup, lockedStringIndex = null) {
-  return measureReading(createReading({ frequencyHz, confidence: 1, stability: 1 }, 440, null), setup, lockedStringIndex);
+  return measureReading(
+    createReading({ frequencyHz, confidence: 1, stability: 1 }, 440, null),
+    setup,
+    lockedStringIndex,
+  );
 }
 
 test.each([
@@ -24,11 +34,19 @@ test.each([
 
 describe("strings", () => {
   test("a note that is no string is never in tune", () => {
-    expect(measureFrequency(77.78, createSetup("guitar"))).toMatchObject({ midi: 39, cents: expect.closeTo(0, 0), string: { index: 0 }, guidance: "tune-up" });
+    expect(measureFrequency(77.78, createSetup("guitar"))).toMatchObject({
+      midi: 39,
+      cents: expect.closeTo(0, 0),
+      string: { index: 0 },
+      guidance: "tune-up",
+    });
   });
 
   test("a locked string wins over a nearer one", () => {
-    expect(measureFrequency(82.41, createSetup("guitar"), 1)).toMatchObject({ string: { index: 1 }, guidance: "tune-up" });
+    expect(measureFrequency(82.41, createSetup("guitar"), 1)).toMatchObject({
+      string: { index: 1 },
+      guidance: "tune-up",
+    });
   });
 
   test("the nearest string is found in a re-entrant tuning", () => {

@@ -1,7 +1,15 @@
 import fc from "fast-check";
 
 import { createTone } from "@dev/tone-signal";
-import { analyzeSignal, createNoise, createSawtooth, getMaxCentsError, listNotes, mixSignals, switchSignal } from "@test/support/tuner-signals";
+import {
+  analyzeSignal,
+  createNoise,
+  createSawtooth,
+  getMaxCentsError,
+  listNotes,
+  mixSignals,
+  switchSignal,
+} from "@test/support/tuner-signals";
 
 import { createHighPassFilter } from "./detection/biquad-filter";
 import { getCents, getFrequencyHz, MAX_MIDI, MIN_MIDI } from "./pitch";
@@ -14,11 +22,18 @@ describe("accuracy", () => {
       const { reading } = analyzeSignal(createTone(frequencyHz), { sampleRateHz, durationS: 0.4 }).at(-1);
       expect(Math.abs(getCents(reading.frequencyHz, frequencyHz))).toBeLessThan(0.5);
     });
-    fc.assert(property, { numRuns: 12, examples: [[MIN_MIDI, -45], [MAX_MIDI, 45]] });
+    fc.assert(property, {
+      numRuns: 12,
+      examples: [
+        [MIN_MIDI, -45],
+        [MAX_MIDI, 45],
+      ],
+    });
   });
 
   test.each([1, 333, 4800])("gives the same readings for blocks of %d samples", (blockLength) => {
-    const getReadings = (options) => analyzeSignal(createTone(440), { durationS: 0.3, ...options }).map(({ reading }) => reading);
+    const getReadings = (options) =>
+      analyzeSignal(createTone(440), { durationS: 0.3, ...options }).map(({ reading }) => reading);
     expect(getReadings({ blockLength })).toEqual(getReadings({}));
   });
 

@@ -7,7 +7,10 @@ const OTHER_NOTE = { ...FLAT, midi: 39 };
 /** Each step is a measurement and how long it lasts. */
 function getTunedIndexes(...steps) {
   const measurements = steps.flatMap(([measurement, durationMs]) => new Array(durationMs / 100).fill(measurement));
-  return measurements.reduce((progress, measurement, index) => updateStringProgress(progress, measurement, index * 100), EMPTY_STRING_PROGRESS).tunedIndexes;
+  return measurements.reduce(
+    (progress, measurement, index) => updateStringProgress(progress, measurement, index * 100),
+    EMPTY_STRING_PROGRESS,
+  ).tunedIndexes;
 }
 
 test("a string that holds in tune is tuned", () => {

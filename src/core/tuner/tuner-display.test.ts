@@ -10,7 +10,9 @@ function getLastDisplay(...steps) {
     .flatMap(([value, durationMs]) => new Array(convertMsToHopCount(durationMs)).fill(value))
     .map((value, index) => {
       const timeMs = index * HOP_DURATION_MS;
-      return value === NOTE ? updateDisplay({ timeMs, input: "sound" }, NOTE) : updateDisplay({ timeMs, input: value }, null);
+      return value === NOTE
+        ? updateDisplay({ timeMs, input: "sound" }, NOTE)
+        : updateDisplay({ timeMs, input: value }, null);
     })
     .findLast((display) => display !== null);
 }
@@ -32,7 +34,9 @@ test.each([
 });
 
 test("clicks with a gap between them are no reason to pause", () => {
-  expect(getLastDisplay(["click", 350], ["quiet", 150], ["click", 350], ["quiet", 150], ["click", 350]).idleReason).toBe("listening");
+  expect(
+    getLastDisplay(["click", 350], ["quiet", 150], ["click", 350], ["quiet", 150], ["click", 350]).idleReason,
+  ).toBe("listening");
 });
 
 test("the trace keeps six seconds", () => {

@@ -56,7 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1 },
   columns: { flexDirection: "row", columnGap: SPACING.xl },
   gaugeArea: { flexGrow: 3, justifyContent: "center" },
-  
+
   gauge: { flexGrow: 1, minHeight: 110 },
   detailColumn: { flex: 3, justifyContent: "center" },
   detailRows: {

@@ -5,7 +5,6 @@ import CircleStop from "lucide-react-native/icons/circle-stop";
 import Guitar from "lucide-react-native/icons/guitar";
 import Music from "lucide-react-native/icons/music";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -94,8 +93,8 @@ function HeaderActions({ onOpenSheet }: ControlsProps): ReactElement {
 function Toolbar({ onOpenSheet }: ControlsProps): ReactElement {
   const { instrument, referenceA4, pureFifths } = useTunerStore((state) => state.setup);
   const { width } = useWindowLayout();
-const instrumentIcon = instrument.strings.length > 0 && !instrument.isBowed ? Guitar : Music;
-const instrumentLabel = instrument.isBowed && pureFifths ? `${instrument.name} · Pure fifths` : instrument.name;
+  const instrumentIcon = instrument.strings.length > 0 && !instrument.isBowed ? Guitar : Music;
+  const instrumentLabel = instrument.isBowed && pureFifths ? `${instrument.name} · Pure fifths` : instrument.name;
   return (
     <View style={styles.toolbar}>
       <Chip

@@ -68,7 +68,7 @@ function describeMeasurement({ midi, string }: Measurement, { setup, lockedStrin
 }
 
 export function getGuidanceText(state: TunerState): GuidanceText {
-const { measurement, idleReason } = state.display;
+  const { measurement, idleReason } = state.display;
   if (measurement === null) {
     const isOnlyDroneHeard = state.isReferenceToneOn && idleReason !== "click";
     return { ...IDLE_TEXTS[isOnlyDroneHeard ? "reference-tone" : idleReason], color: "foregroundMedium" };

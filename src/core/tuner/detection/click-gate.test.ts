@@ -2,7 +2,14 @@ import { readFileSync } from "node:fs";
 
 import { SAMPLE_IDS } from "@/core/metronome/click-sounds";
 import { createTone } from "@dev/tone-signal";
-import { analyzeSignal, createNoise, createSawtooth, listNotes, mixSignals, switchSignal } from "@test/support/tuner-signals";
+import {
+  analyzeSignal,
+  createNoise,
+  createSawtooth,
+  listNotes,
+  mixSignals,
+  switchSignal,
+} from "@test/support/tuner-signals";
 
 import { decodeWav } from "../../../../scripts/wav-file";
 
@@ -13,7 +20,14 @@ const ECHOES = [0, 0.013, 0.029, 0.047, 0.071, 0.097, 0.127, 0.163, 0.199].map((
 }));
 
 /** Analyses `instrument` together with the bundled click, as the microphone hears it after `latencyMs`. */
-function analyzeWithClick({ instrument = () => 0, soundId = "beep", intervalMs = 500, latencyMs = 60, gain = 0.5, isGated = true }) {
+function analyzeWithClick({
+  instrument = () => 0,
+  soundId = "beep",
+  intervalMs = 500,
+  latencyMs = 60,
+  gain = 0.5,
+  isGated = true,
+}) {
   const { samples, sampleRate } = decodeWav(readFileSync(`assets/sounds/${soundId}.wav`));
   const clickTimesMs = Array.from({ length: 1500 / intervalMs }, (_, index) => 200 + index * intervalMs);
   function addClicks(recording) {
@@ -27,7 +41,8 @@ function analyzeWithClick({ instrument = () => 0, soundId = "beep", intervalMs =
   return analyzeSignal(mixSignals(instrument, createNoise(0.001)), {
     durationS: 1.7,
     alterSamples: addClicks,
-    getClickTimesMs: (startMs, endMs) => clickTimesMs.filter((timeMs) => isGated && timeMs >= startMs && timeMs < endMs),
+    getClickTimesMs: (startMs, endMs) =>
+      clickTimesMs.filter((timeMs) => isGated && timeMs >= startMs && timeMs < endMs),
   });
 }
 
@@ -62,5 +77,7 @@ test("sixteenths in headphones do not stop a new note", () => {
 
 test("a note that is as loud as the click is read through sixteenths", () => {
   const instrument = switchSignal(() => 0, 0.6, createSawtooth(196));
-  expect(listNotes(analyzeWithClick({ instrument, soundId: "click", intervalMs: 125, gain: 0.15 }), 900)).toEqual(["G3"]);
+  expect(listNotes(analyzeWithClick({ instrument, soundId: "click", intervalMs: 125, gain: 0.15 }), 900)).toEqual([
+    "G3",
+  ]);
 });

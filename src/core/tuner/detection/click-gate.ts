@@ -28,7 +28,11 @@ export type ClickGateState =
  * The timeline says roughly when a click reaches the microphone, and the level meter's `isSustained` says exactly when
  * it has died away. `timeMs` is the end of the analysis window.
  */
-export function getClickGateState(getClickTimesMs: ClickTimeQuery, timeMs: number, isSustained: boolean): ClickGateState {
+export function getClickGateState(
+  getClickTimesMs: ClickTimeQuery,
+  timeMs: number,
+  isSustained: boolean,
+): ClickGateState {
   const clickTimesMs = getClickTimesMs(timeMs - ECHO_SPAN_MS, timeMs + LEAD_MS);
   const lastClickTimeMs = clickTimesMs[clickTimesMs.length - 1];
   if (lastClickTimeMs === undefined) return "open";

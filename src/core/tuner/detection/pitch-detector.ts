@@ -10,7 +10,6 @@ const HIGH_PASS_HZ = 100;
 /** Removes hiss and bow noise. The slope is gentle, so C8 loses only 9 dB. */
 const LOW_PASS_HZ = 2500;
 
-
 export interface PitchEstimate {
   frequencyHz: number;
   /** 1 minus the aperiodicity. */

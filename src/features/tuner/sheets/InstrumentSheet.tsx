@@ -51,19 +51,24 @@ export function InstrumentSheet({ isOpen, onClose }: Pick<SheetProps, "isOpen" |
 
   return (
     <>
-      <Sheet isOpen={isOpen && editedTuning === null} title="Instrument" headerAction={<Chip label="New tuning" icon={Plus} onPress={startNewTuning} />} onClose={onClose}>
-{tunings.length > 0 && (        <Section title="Your tunings">
-          <RowGroup>
-            {tunings.map((tuning) => (
-              <View key={tuning.id} style={styles.tuningRow}>
-                <View style={styles.option}>{renderOption(tuning)}</View>
-                <IconButton icon={Pencil} label={`Edit ${tuning.name}`} onPress={() => setEditedTuning(tuning)} />
-              </View>
-            ))}
-            
-          </RowGroup>
-        </Section>
-)}
+      <Sheet
+        isOpen={isOpen && editedTuning === null}
+        title="Instrument"
+        headerAction={<Chip label="New tuning" icon={Plus} onPress={startNewTuning} />}
+        onClose={onClose}
+      >
+        {tunings.length > 0 && (
+          <Section title="Your tunings">
+            <RowGroup>
+              {tunings.map((tuning) => (
+                <View key={tuning.id} style={styles.tuningRow}>
+                  <View style={styles.option}>{renderOption(tuning)}</View>
+                  <IconButton icon={Pencil} label={`Edit ${tuning.name}`} onPress={() => setEditedTuning(tuning)} />
+                </View>
+              ))}
+            </RowGroup>
+          </Section>
+        )}
         {INSTRUMENT_GROUPS.map(({ name, presets }) => (
           <Section key={name} title={name}>
             <RowGroup>{presets.map(renderOption)}</RowGroup>

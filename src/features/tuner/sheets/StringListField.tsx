@@ -29,9 +29,10 @@ export function StringListField({ strings, onChange }: StringListFieldProps): Re
   const setMidis = (nextMidis: number[]): void => onChange(nextMidis.map(convertMidiToPitch));
 
   // Players count from the last string: a guitar's low E is its sixth.
-const getStringNumber = (index: number): number => strings.length - index;
+  const getStringNumber = (index: number): number => strings.length - index;
 
-return (<Section title="Strings" footnote="They appear on the tuner in this order, from left to right.">
+  return (
+    <Section title="Strings" footnote="They appear on the tuner in this order, from left to right.">
       <RowGroup>
         {midis.map((midi, index) => (
           <Row
