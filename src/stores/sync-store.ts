@@ -126,6 +126,7 @@ export function createSyncStore({ services, notices, audioSession, metronome }: 
       const client: SyncClient = startSyncClient({
         services,
         subscribeToTick: audioSession.subscribeToTick,
+        isClickPlaying: () => isMetronomeLinked() && metronome.getState().running,
         role,
         request,
         listeners: {

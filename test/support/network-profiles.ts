@@ -14,7 +14,10 @@ export type NetworkProfileName = keyof typeof NETWORK_PROFILES;
 export type NetworkDelays = Required<FakeLinkOptions>;
 
 /** One-way delay = base + exponential jitter + an occasional uniform spike. */
-export function createNetworkDelays(profileName: NetworkProfileName, random: RandomSource): NetworkDelays {
+export function createNetworkDelays(
+  profileName: NetworkProfileName,
+  random: Pick<RandomSource, "getFraction">,
+): NetworkDelays {
   const { baseMs, uplinkMeanMs, downlinkMeanMs, spikeRate } = NETWORK_PROFILES[profileName];
 
   function drawDelayMs(jitterMeanMs: number): number {

@@ -7,18 +7,24 @@ function addRoundTrips(sharedClock, { startTimeMs, count, offsetMs }) {
   }
 }
 
-function createMeasuredClock(roundTripCount) {
-  const sharedClock = createSharedClock();
+function createMeasuredClock(roundTripCount, { isClickPlaying = true } = {}) {
+  let isMeasured = false;
+  const sharedClock = createSharedClock(() => isMeasured && isClickPlaying);
   sharedClock.restartEstimate();
   addRoundTrips(sharedClock, { startTimeMs: 0, count: roundTripCount, offsetMs: 30 });
+  isMeasured = true;
   return sharedClock;
 }
 
-test("the first estimate applies at once", () => {
-  expect(createMeasuredClock(8).getOffsetMs(800)).toBe(30);
+test("a correction applies at once while the click is silent", () => {
+  const sharedClock = createMeasuredClock(8, { isClickPlaying: false });
+
+  sharedClock.addRoundTrip({ sendTimeMs: 998, serverTimeMs: 1009, receiveTimeMs: 1000 });
+
+  expect(sharedClock.getOffsetMs(1000)).toBeCloseTo(10);
 });
 
-test("a correction of 20 ms is spread over 2 s", () => {
+test("a correction of 20 ms is spread over 2 s while the click plays", () => {
   const sharedClock = createMeasuredClock(8);
 
   sharedClock.addRoundTrip({ sendTimeMs: 998, serverTimeMs: 1009, receiveTimeMs: 1000 });

@@ -1,4 +1,4 @@
-import { type ClockEstimator, createClockEstimator, INITIAL_ROUND_TRIP_COUNT, type RoundTrip } from "./clock-estimator";
+import { type ClockEstimator, createClockEstimator, type RoundTrip } from "./clock-estimator";
 
 const BURST_ROUND_TRIP_COUNT = 100;
 const BURST_PING_INTERVAL_MS = 50;
@@ -17,10 +17,10 @@ export interface SharedClock {
   getPingIntervalMs(): number;
 }
 
-export function createSharedClock(): SharedClock {
+/** While `isClickPlaying` returns false, nobody can hear a jump, so corrections apply at once. */
+export function createSharedClock(isClickPlaying: () => boolean): SharedClock {
   let estimator = createClockEstimator();
   let burst: { estimator: ClockEstimator; roundTripCount: number } | null = null;
-  let roundTripCount = 0;
   let slew = { startTimeMs: 0, errorMs: 0 };
 
   function getOffsetMs(localTimeMs: number): number {
@@ -48,12 +48,9 @@ export function createSharedClock(): SharedClock {
       const { receiveTimeMs } = roundTrip;
       const previousOffsetMs = getOffsetMs(receiveTimeMs);
       updateEstimators(roundTrip);
-      roundTripCount += 1;
-      // Nothing plays on the shared clock before the first estimate is complete.
-      if (roundTripCount <= INITIAL_ROUND_TRIP_COUNT) return;
       const errorMs = previousOffsetMs - estimator.getOffsetMs(receiveTimeMs);
       const isStep = Math.abs(errorMs) > MAX_SLEWED_ERROR_MS;
-      slew = { startTimeMs: receiveTimeMs, errorMs: isStep ? 0 : errorMs };
+      slew = { startTimeMs: receiveTimeMs, errorMs: isStep || !isClickPlaying() ? 0 : errorMs };
       if (isStep) restartEstimate();
     },
     getOffsetMs,

@@ -30,7 +30,7 @@ function startDevice(role, request, link = server.createLink()) {
   services.clock.suspendTimers();
   services.socketFactory.connectTo(link);
   const subscribeToTick = (listener) => clock.startInterval(listener, 100);
-  const client = startSyncClient({ services, subscribeToTick, role, request, listeners });
+  const client = startSyncClient({ services, subscribeToTick, isClickPlaying: () => false, role, request, listeners });
   return { services, link, client, ...listeners };
 }
 
@@ -40,6 +40,10 @@ async function startSession() {
   const member = startDevice("member", { type: "join", code: CODE });
   await clock.advanceTime(15_000);
   return { leader, member };
+}
+
+function getClockOffsetMs({ client, services }) {
+  return client.getClockOffsetMs(services.clock.getMonotonicTimeMs());
 }
 
 function createState(bpm, delayMs) {
@@ -105,6 +109,38 @@ describe("connecting", () => {
     expect(leader.onFailure).not.toHaveBeenCalled();
     await clock.advanceTime(100);
     expect(leader.onFailure.mock.calls).toEqual([["unreachable"]]);
+  });
+});
+
+describe("the clock offset", () => {
+  test("is corrected within 2 s after the local clock has stood still", async () => {
+    const { member } = await startSession();
+
+    serverClockOffsetMs = 5000;
+    await clock.advanceTime(2000);
+
+    expect(getClockOffsetMs(member)).toBeCloseTo(-65_000);
+  });
+
+  test("is measured anew after a return to the foreground", async () => {
+    const { member } = await startSession();
+
+    // Smaller than a round trip, so no single ping reveals it.
+    serverClockOffsetMs = 8;
+    member.services.appLifecycle.setInForeground(true);
+    await clock.advanceTime(12_000);
+
+    expect(getClockOffsetMs(member)).toBeCloseTo(-69_992);
+  });
+
+  test("is measured anew after a reconnect", async () => {
+    const { member } = await startSession();
+
+    serverClockOffsetMs = 8;
+    member.link.closeSockets();
+    await clock.advanceTime(12_000);
+
+    expect(getClockOffsetMs(member)).toBeCloseTo(-69_992);
   });
 });
 

@@ -46,6 +46,8 @@ interface SyncClientOptions {
   services: Pick<Services, "socketFactory" | "clock" | "random" | "network" | "appLifecycle">;
   /** Ticks about every 100 ms, also while JavaScript timers are suspended. It drives every ping and timeout. */
   subscribeToTick(listener: () => void): Unsubscribe;
+  /** True while a click plays on the shared clock. */
+  isClickPlaying(): boolean;
   role: Role;
   request: SessionRequest;
   listeners: SyncClientListeners;
@@ -62,7 +64,7 @@ export interface SyncClient {
 export function startSyncClient(options: SyncClientOptions): SyncClient {
   const { services, subscribeToTick, role, listeners } = options;
   const { getMonotonicTimeMs } = services.clock;
-  const sharedClock = createSharedClock();
+  const sharedClock = createSharedClock(options.isClickPlaying);
   const reconnectSchedule = createReconnectSchedule();
   const timeoutMs = role === "leader" ? LEADER_TIMEOUT_MS : MEMBER_TIMEOUT_MS;
   /** A `resume` from the time that the session is first entered. */
