@@ -15,6 +15,7 @@ const PICK_OPTIONS = { type: "pdf", allowsMultiple: true };
 let fileExchange;
 
 beforeEach(() => {
+  jest.restoreAllMocks();
   jest.clearAllMocks();
   disk.files.clear();
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(null);
@@ -57,6 +58,17 @@ describe("subscribeToIncomingFiles", () => {
     ["attacca://join/ABC234", []],
   ])("reports %s as %j", (url, expectedNames) => {
     expect(receiveUrl(url)).toEqual(expectedNames);
+  });
+
+  it("deletes what earlier launches left in the iOS inbox, but not the file of this launch", async () => {
+    const inboxUri = "file:///container/Documents/Inbox";
+    disk.directories.add(inboxUri);
+    disk.files.set(`${inboxUri}/Old.pdf`, Buffer.from("%PDF-")).set(`${inboxUri}/New.pdf`, Buffer.from("%PDF-"));
+    jest.replaceProperty(Platform, "OS", "ios");
+    Linking.getInitialURL.mockResolvedValue("file:///private/container/Documents/Inbox/New.pdf");
+    fileExchange.subscribeToIncomingFiles(jest.fn());
+    await jest.advanceTimersByTimeAsync(0);
+    expect([...disk.files.keys()]).toEqual([`${inboxUri}/New.pdf`]);
   });
 
   it("reports the file that launched the app only once", async () => {

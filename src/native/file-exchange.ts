@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Linking, Platform } from "react-native";
 
@@ -31,6 +31,24 @@ function getIncomingFileName(url: string): string {
   return url.startsWith("content:") ? (/[^:]+\.pdf$/i.exec(name)?.[0] ?? UNKNOWN_FILE_NAME) : name;
 }
 
+function deleteSystemCopy(uri: string): void {
+  try {
+    if (isSystemCopy(uri)) new File(uri).delete();
+  } catch {
+    // A leftover costs only space, and the next launch tries again.
+  }
+}
+
+/** Resolves to the URL that launched the app, and deletes the copies that a kill has left from earlier launches. */
+async function readLaunchUrl(): Promise<string | null> {
+  const inbox = new Directory(Paths.document, "Inbox");
+  const copies = inbox.exists ? inbox.list() : [];
+  const url = await Linking.getInitialURL();
+  const launchFileName = url !== null && isIncomingFileUrl(url) ? new File(url).name : null;
+  for (const { name, uri } of copies) if (name !== launchFileName) deleteSystemCopy(uri);
+  return url;
+}
+
 export function createNativeFileExchange(): FileExchange {
   let hasReportedInitialUrl = false;
 
@@ -50,18 +68,12 @@ export function createNativeFileExchange(): FileExchange {
           listener({ uri: url, name: getIncomingFileName(url), byteCount: null });
         }
       }
-      if (!hasReportedInitialUrl) void Linking.getInitialURL().then(handleUrl);
+      if (!hasReportedInitialUrl) void readLaunchUrl().then(handleUrl);
       hasReportedInitialUrl = true;
       const subscription = Linking.addEventListener("url", ({ url }) => handleUrl(url));
       return () => subscription.remove();
     },
-    async releaseFile({ uri }) {
-      try {
-        if (isSystemCopy(uri)) new File(uri).delete();
-      } catch {
-        // The import has its own copy, so a leftover costs only space.
-      }
-    },
+    releaseFile: async ({ uri }) => deleteSystemCopy(uri),
     shareFile: (path, type) => shareAsync(new File(Paths.document, path).uri, FILE_TYPES[type]),
   };
 }

@@ -1,4 +1,5 @@
 import { getAnnotationPath } from "@/core/library/file-layout";
+import { MAX_SET_SCORE_COUNT } from "@/core/library/performance-set";
 import { launchLibrary } from "@test/support/library-harness";
 
 import { READING_POSITION_DELAY_MS } from "./library/reading-position-actions";
@@ -83,6 +84,17 @@ describe("editing", () => {
     expect([sets.get(oldSetId).scoreIds, sets.get(newSetId).scoreIds]).toEqual([[], [sonataId, etudeId]]);
   });
 
+  it("refuses to grow a set beyond its limit", async () => {
+    const setId = await app.getLibrary().createSet("Recital", [etudeId]);
+    const scoreIds = Array.from({ length: MAX_SET_SCORE_COUNT }, (_, index) => `score-${index}`);
+    await app.getLibrary().addScoresToSet(setId, scoreIds);
+
+    expect(app.stores.notices.getState().notice.message).toBe(
+      "A set holds up to 200 scores. Choose fewer, or use another set.",
+    );
+    expect(app.getLibrary().sets.get(setId).scoreIds).toEqual([etudeId]);
+  });
+
   it("uses the library's spelling of a genre", async () => {
     await app.getLibrary().editScore(sonataId, { ...DETAILS, title: "Sonata", genre: "Jazz" });
     await app.getLibrary().editScore(etudeId, { ...DETAILS, genre: "jazz" });
@@ -114,7 +126,9 @@ describe("editing", () => {
   it("unlinks a deleted preset", async () => {
     await app.stores.presets.getState().createPreset("Warm-up");
     const [{ id: presetId }] = app.stores.presets.getState().presets;
-    await app.getLibrary().editScore(etudeId, { ...DETAILS, presetId });
+    await app.getLibrary().linkPreset(etudeId, presetId);
+    expect(app.getScore("Etude").presetId).toBe(presetId);
+
     await app.stores.presets.getState().deletePreset(presetId);
     await app.clock.advanceTime(0);
     expect((await app.restart()).getScore("Etude").presetId).toBeNull();

@@ -107,7 +107,7 @@ export function createLibraryStore({ services, notices, presets }: LibraryStoreD
       ...EMPTY_CONTENTS,
       ...createScoreActions(context),
       ...createScoreFileActions(context),
-      ...createSetActions(context),
+      ...createSetActions(context, notices),
       ...createReadingPositionActions(context),
       status: "idle",
       sortOrder: "title",

@@ -26,6 +26,10 @@ export class Directory extends Entry {
     return disk.directories.has(this.uri);
   }
 
+  list(): File[] {
+    return [...disk.files.keys()].map((uri) => new File(uri)).filter((file) => file.parentDirectory.uri === this.uri);
+  }
+
   create({ idempotent = false } = {}): void {
     if (this.exists && !idempotent) throw new Error(`Directory "${this.uri}" already exists`);
     disk.directories.add(this.uri);

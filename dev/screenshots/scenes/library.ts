@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
   },
   { name: "library-menu", path: LIBRARY_PATH, prepare: pressButtons("More options, Etude") },
   { name: "library-add-to-set", path: LIBRARY_PATH, prepare: pressButtons("More options, Etude", "Add to set") },
-  { name: "library-delete", path: LIBRARY_PATH, prepare: pressButtons("More options, Etude", "Delete") },
+  { name: "library-delete", path: LIBRARY_PATH, prepare: pressButtons("More options, Etude", "Delete from library") },
   { name: "library-edit", path: LIBRARY_PATH, prepare: pressButtons("More options, Etude", "Edit details") },
   {
     name: "library-edit-invalid",
@@ -68,10 +68,22 @@ export const scenes: Scene[] = [
       await page.clock.pauseAt(await page.evaluate(() => Date.now() + 100));
     },
   },
-  { name: "library-import-duplicate", path: LIBRARY_PATH, prepare: importSamples(["etude.pdf", "canon-in-d.pdf"], /^Already/) },
+  {
+    name: "library-import-duplicate",
+    path: LIBRARY_PATH,
+    prepare: importSamples(["etude.pdf", "canon-in-d.pdf"], /^Already/),
+  },
   { name: "library-import-rejected", path: "/library", prepare: importSamples(["etude.jpg"], /can't be opened/) },
-  { name: "library-import-storage-full", path: "/library?storage=full", prepare: importSamples(["etude.pdf"], "Not enough space") },
-  { name: "library-import-summary", path: "/library", prepare: importSamples(["etude.pdf", "etude.jpg", "minuet-in-g.pdf"], "Import finished") },
+  {
+    name: "library-import-storage-full",
+    path: "/library?storage=full",
+    prepare: importSamples(["etude.pdf"], "Not enough space"),
+  },
+  {
+    name: "library-import-summary",
+    path: "/library",
+    prepare: importSamples(["etude.pdf", "etude.jpg", "minuet-in-g.pdf"], "Import finished"),
+  },
   { name: "library-sets", path: LIBRARY_PATH, prepare: showSets },
   { name: "library-sets-empty", path: "/library", prepare: showSets },
   { name: "library-set", path: SET_PATH },

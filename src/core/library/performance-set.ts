@@ -3,6 +3,8 @@ import { z } from "zod";
 import { libraryIdSchema, type Score } from "./score";
 
 export const MAX_SET_NAME_LENGTH = 60;
+/** The list that reorders a set mounts every row, so adding a whole library at once would freeze it. */
+export const MAX_SET_SCORE_COUNT = 200;
 
 export const performanceSetSchema = z.object({
   id: libraryIdSchema,

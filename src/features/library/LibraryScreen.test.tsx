@@ -114,6 +114,23 @@ describe("the edit sheet", () => {
     expect(app.stores.library.getState().scores.get("Rag").genre).toBe("Romantic");
   });
 
+  it("puts the score in a set that is created there", async () => {
+    await pressControl("New set");
+    await typeText("Name", "Encores");
+    await pressControl("Create set");
+    await pressControl("Save");
+    expect([...app.stores.library.getState().sets.values()].at(-1)).toMatchObject({
+      name: "Encores",
+      scoreIds: ["Rag"],
+    });
+  });
+
+  it("deletes the score after a confirmation", async () => {
+    await pressControl("Delete");
+    await pressControl("Delete score");
+    expect(getListedTitles()).toEqual(["Humoresque", "Waltz"]);
+  });
+
   it("asks before it discards typed text", async () => {
     await typeText("Composer", "Scott Joplin");
     await pressControl("Close");

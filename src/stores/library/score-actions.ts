@@ -10,6 +10,7 @@ export interface ScoreActions {
   /** Saves the details, and makes `setIds` the sets that hold the score. */
   editScore(scoreId: string, changes: ScoreDetails & { setIds: readonly string[] }): Promise<boolean>;
   toggleFavourite(scoreId: string): Promise<boolean>;
+  linkPreset(scoreId: string, presetId: string | null): Promise<boolean>;
   /** Also deletes each score's files and set entries. */
   deleteScores(scoreIds: readonly string[]): Promise<boolean>;
   subscribeToDeletions(listener: (scoreId: string) => void): Unsubscribe;
@@ -74,6 +75,8 @@ export function createScoreActions(context: LibraryContext): ScoreActions {
       context.tryChange(SAVE_FAILURE_MESSAGE, () =>
         writeScore(context, scoreId, (score) => ({ ...score, favourite: !score.favourite })),
       ),
+    linkPreset: (scoreId, presetId) =>
+      context.tryChange(SAVE_FAILURE_MESSAGE, () => writeScore(context, scoreId, (score) => ({ ...score, presetId }))),
     deleteScores: (scoreIds) =>
       context.tryChange(
         scoreIds.length === 1 ? "The score couldn't be deleted." : "Some scores couldn't be deleted.",

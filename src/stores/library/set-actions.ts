@@ -1,5 +1,12 @@
-import { addSetEntries, moveSetEntry, type PerformanceSet, removeSetEntries } from "@/core/library/performance-set";
+import {
+  addSetEntries,
+  MAX_SET_SCORE_COUNT,
+  moveSetEntry,
+  type PerformanceSet,
+  removeSetEntries,
+} from "@/core/library/performance-set";
 
+import type { NoticeStore } from "../notice-store";
 import { getCurrentIsoTime, type LibraryContext, writeSet } from "./library-context";
 
 /** Each action shows its own failure, and resolves to whether it succeeded. */
@@ -17,15 +24,22 @@ export interface SetActions {
 
 const SAVE_FAILURE_MESSAGE = "The set couldn't be saved.";
 
-export function createSetActions(context: LibraryContext): SetActions {
+export function createSetActions(context: LibraryContext, notices: NoticeStore): SetActions {
   const { services, storage, getContents, setContents, tryChange } = context;
 
   function updateSet(setId: string, update: (performanceSet: PerformanceSet) => PerformanceSet): Promise<boolean> {
     return tryChange(SAVE_FAILURE_MESSAGE, () => writeSet(context, setId, update));
   }
 
+  function checkSetSize(scoreIds: readonly string[]): boolean {
+    if (new Set(scoreIds).size <= MAX_SET_SCORE_COUNT) return true;
+    notices.getState().showError(`A set holds up to ${MAX_SET_SCORE_COUNT} scores. Choose fewer, or use another set.`);
+    return false;
+  }
+
   return {
     async createSet(name, scoreIds = []) {
+      if (!checkSetSize(scoreIds)) return null;
       const id = services.random.createId();
       const isSaved = await tryChange(SAVE_FAILURE_MESSAGE, async () => {
         const performanceSet = { id, name, createdAt: getCurrentIsoTime(context), scoreIds: [...scoreIds] };
@@ -40,7 +54,10 @@ export function createSetActions(context: LibraryContext): SetActions {
         await storage.deleteSet(setId);
         setContents({ sets: new Map([...getContents().sets].filter(([id]) => id !== setId)) });
       }),
-    addScoresToSet: (setId, scoreIds) => updateSet(setId, (performanceSet) => addSetEntries(performanceSet, scoreIds)),
+    async addScoresToSet(setId, scoreIds) {
+      if (!checkSetSize([...(getContents().sets.get(setId)?.scoreIds ?? []), ...scoreIds])) return false;
+      return updateSet(setId, (performanceSet) => addSetEntries(performanceSet, scoreIds));
+    },
     removeScoreFromSet: (setId, scoreId) =>
       updateSet(setId, (performanceSet) => removeSetEntries(performanceSet, [scoreId])),
     moveScoreInSet: (setId, scoreId, targetScoreId) =>

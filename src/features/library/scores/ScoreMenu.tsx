@@ -74,7 +74,13 @@ export function ScoreMenu({ scoreId, children, onClose }: ScoreMenuProps): React
               onPress={() => closeAndRun(() => library.getState().shareScore(score))}
             />
           )}
-          <Row icon={Trash2} title="Delete" isDestructive trailing={null} onPress={() => setStep("delete")} />
+          <Row
+            icon={Trash2}
+            title="Delete from library"
+            isDestructive
+            trailing={null}
+            onPress={() => setStep("delete")}
+          />
         </RowGroup>
       </Sheet>
       <ScoreEditSheet scoreId={openStep === "edit" ? scoreId : null} onClose={closeMenu} />

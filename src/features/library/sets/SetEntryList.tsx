@@ -9,6 +9,7 @@ import Sortable from "react-native-sortables";
 
 import { Row } from "@/components/Row";
 import { RowGroup } from "@/components/RowGroup";
+import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import type { Score } from "@/core/library/score";
 import { useStores } from "@/stores/store-hooks";
@@ -81,23 +82,25 @@ export function SetEntryList({ setId, scores }: SetEntryListProps): ReactElement
         />
       </Animated.ScrollView>
       <ScoreMenu scoreId={menuScoreId} onClose={() => setMenuScoreId(null)}>
-        <RowGroup>
-          <Row
-            icon={ArrowUp}
-            title="Move up"
-            trailing={null}
-            disabled={menuIndex === 0}
-            onPress={() => moveEntry(menuIndex, menuIndex - 1)}
-          />
-          <Row
-            icon={ArrowDown}
-            title="Move down"
-            trailing={null}
-            disabled={menuIndex === scores.length - 1}
-            onPress={() => moveEntry(menuIndex, menuIndex + 1)}
-          />
-          <Row icon={ListMinus} title="Remove from set" trailing={null} onPress={removeEntry} />
-        </RowGroup>
+        <Section title={`Number ${menuIndex + 1} of ${scores.length} in this set`}>
+          <RowGroup>
+            <Row
+              icon={ArrowUp}
+              title="Move up"
+              trailing={null}
+              disabled={menuIndex === 0}
+              onPress={() => moveEntry(menuIndex, menuIndex - 1)}
+            />
+            <Row
+              icon={ArrowDown}
+              title="Move down"
+              trailing={null}
+              disabled={menuIndex === scores.length - 1}
+              onPress={() => moveEntry(menuIndex, menuIndex + 1)}
+            />
+            <Row icon={ListMinus} title="Remove from set" trailing={null} onPress={removeEntry} />
+          </RowGroup>
+        </Section>
       </ScoreMenu>
     </>
   );

@@ -13,8 +13,8 @@ import { useLibraryStore } from "@/stores/store-hooks";
 import { MAX_WIDTHS } from "@/theme/metrics";
 
 import { ActionBar } from "../ActionBar";
-import { LibraryLoader } from "../LibraryLoader";
 import { openReader } from "../library-navigation";
+import { LibraryLoader } from "../LibraryLoader";
 import { SetEntryList } from "./SetEntryList";
 import { SetMenu } from "./SetMenu";
 
