@@ -4,7 +4,7 @@ import { resolveSettings, type SettingsChange } from "./solo-change";
 import { findNextBoundary, findSegment, isRunning, type Timeline } from "./timeline";
 
 /** Covers the message, the members' scheduling margin and a Bluetooth output latency. */
-export const SCHEDULING_DELAY_MS = 600;
+const SCHEDULING_DELAY_MS = 600;
 
 export type PendingChange = "start" | "settings" | "stop";
 

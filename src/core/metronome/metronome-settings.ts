@@ -8,7 +8,7 @@ export const MIN_BEATS_PER_BAR = 1;
 export const MAX_BEATS_PER_BAR = 16;
 export const BEAT_UNITS = [2, 4, 8, 16] as const;
 export const SUBDIVISIONS = ["none", "eighth", "triplet", "sixteenth", "quintuplet"] as const;
-export const ACCENTS = ["accent", "normal", "mute"] as const;
+const ACCENTS = ["accent", "normal", "mute"] as const;
 
 export type BeatUnit = (typeof BEAT_UNITS)[number];
 export type Subdivision = (typeof SUBDIVISIONS)[number];

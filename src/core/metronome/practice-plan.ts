@@ -7,7 +7,7 @@ export const MAX_RAMP_STEP_BPM = 50;
 export const MAX_RAMP_INTERVAL_BARS = 64;
 export const MAX_CYCLE_BARS = 32;
 export const MAX_STOP_COUNT = 999;
-export const STOP_UNITS = ["bars", "minutes"] as const;
+const STOP_UNITS = ["bars", "minutes"] as const;
 
 /** Moves the tempo from the metronome's `bpm` towards `endBpm`, up or down, and then holds it. */
 const tempoRampSchema = z.object({

@@ -24,7 +24,9 @@ test("starts on the exact frame and offset, although the library truncates times
   const { sources, startLoop } = createOutput();
   const frames = Array.from({ length: 500 }, (_, index) => index);
   for (const frame of frames) startLoop(frame, frame);
-  expect(sources.map(({ startFrame, offsetFrame }) => [startFrame, offsetFrame])).toEqual(frames.map((frame) => [frame, frame]));
+  expect(sources.map(({ startFrame, offsetFrame }) => [startFrame, offsetFrame])).toEqual(
+    frames.map((frame) => [frame, frame]),
+  );
 });
 
 test("loops the whole buffer", () => {
