@@ -98,14 +98,18 @@ export function openSyncConnection(options: SyncConnectionOptions): SyncConnecti
       case "hosted":
         return startMeasuring({ code: message.code, token: message.token });
       case "joined":
-        return request.type === "join" ? startMeasuring({ code: request.code, token: message.token }) : undefined;
+        if (request.type === "join") startMeasuring({ code: request.code, token: message.token });
+        return;
       case "resumed":
-        return request.type === "resume" ? startMeasuring({ code: request.code, token: request.token }) : undefined;
+        if (request.type === "resume") startMeasuring({ code: request.code, token: request.token });
+        return;
       case "pong":
         return handlePong(message.id, message.serverTime);
       case "state":
       case "members":
-        return isReady() ? onMessage(message) : void bufferedMessages.push(message);
+        if (isReady()) onMessage(message);
+        else bufferedMessages.push(message);
+        return;
       case "ended":
       case "error":
         return onMessage(message);
