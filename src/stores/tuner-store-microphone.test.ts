@@ -25,6 +25,14 @@ describe("visibility", () => {
     expect(tuner.microphone.listener).toBeNull();
   });
 
+  test("the screen stays awake only while the tuner listens", async () => {
+    const closeTuner = await tuner.openTuner();
+    expect([...tuner.services.keepAwake.activeTags]).toEqual(["tuner"]);
+    closeTuner();
+    await tuner.advanceTime(0);
+    expect([...tuner.services.keepAwake.activeTags]).toEqual([]);
+  });
+
   test("a second tuner keeps listening when the first closes", async () => {
     const closeFirstTuner = await tuner.openTuner();
     await tuner.openTuner();
@@ -66,6 +74,13 @@ describe("permission", () => {
     await setInForeground(false);
     await setInForeground(true);
     expect(tuner.microphone.dialogCount).toBe(1);
+  });
+
+  test("a denial stays on screen while the user is away, so the gauge does not flash on return", async () => {
+    tuner.microphone.dialogResult = "denied";
+    await tuner.openTuner();
+    await setInForeground(false);
+    expect(tuner.getState().status).toBe("denied");
   });
 
   test("a retry shows the dialog again", async () => {

@@ -35,7 +35,7 @@ export interface TunerState {
   /** Listens, while the app is in front, until the returned function is called. Each visible tuner calls it. */
   openTuner(): () => void;
   retryMicrophone(): void;
-  /** A drone that is on moves to the locked string. */
+  /** A drone that is on moves to that string. */
   toggleStringLock(stringIndex: number): void;
   setReferenceToneOn(isOn: boolean): void;
 }
@@ -43,7 +43,7 @@ export interface TunerState {
 export type TunerStore = StoreApi<TunerState>;
 
 interface TunerStoreDependencies {
-  services: Pick<Services, "keyValueStore" | "clock" | "microphone" | "appLifecycle">;
+  services: Pick<Services, "keyValueStore" | "clock" | "microphone" | "appLifecycle" | "keepAwake">;
   notices: NoticeStore;
   settings: SettingsStore;
   audioSession: AudioSession;
@@ -67,6 +67,7 @@ export function createTunerStore(dependencies: TunerStoreDependencies): TunerSto
   });
   let updateDisplay = createDisplayUpdater();
   let visibleTunerCount = 0;
+  let releaseKeepAwake: (() => void) | null = null;
 
   const store = createStore<TunerState>((set, get) => ({
     isLoaded: false,
@@ -117,6 +118,9 @@ export function createTunerStore(dependencies: TunerStoreDependencies): TunerSto
     onStatusChange(status) {
       updateDisplay = createDisplayUpdater();
       store.setState({ status, display: IDLE_DISPLAY });
+      releaseKeepAwake?.();
+      const shouldKeepAwake = status === "listening" && settings.getState().settings.keepAwake;
+      releaseKeepAwake = shouldKeepAwake ? services.keepAwake.acquireLock("tuner") : null;
     },
   });
 

@@ -1,6 +1,13 @@
 import type { InstrumentPreset } from "./instrument-presets";
 import { getNoteName, type NoteName, type NoteNaming } from "./note-names";
-import { convertMidiToPitch, convertPitchToMidi, getCents, getFrequencyHz, type Note } from "./pitch";
+import {
+  CENTS_PER_SEMITONE,
+  convertMidiToPitch,
+  convertPitchToMidi,
+  getCents,
+  getFrequencyHz,
+  type Note,
+} from "./pitch";
 
 /** A ratio of 3:2 is this much wider than seven equal-tempered semitones. */
 const PURE_FIFTH_EXCESS_CENTS = getCents(3, 2) - 700;
@@ -28,7 +35,7 @@ export function getTargetOffsetCents(midi: number, { instrument, pureFifths }: T
 }
 
 export function getTargetFrequencyHz(midi: number, setup: TunerSetup): number {
-  return getFrequencyHz(midi + getTargetOffsetCents(midi, setup) / 100, setup.referenceA4);
+  return getFrequencyHz(midi + getTargetOffsetCents(midi, setup) / CENTS_PER_SEMITONE, setup.referenceA4);
 }
 
 /** Returns the name that the player reads for the sounding note `midi`. */

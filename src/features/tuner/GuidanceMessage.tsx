@@ -11,7 +11,7 @@ import { getGuidanceText } from "./tuner-text";
 export function GuidanceMessage({ isLarge }: { isLarge: boolean }): ReactElement {
   const { title, detail, color } = useTunerStore(useShallow(getGuidanceText));
   return (
-    <View accessible style={styles.container}>
+    <View accessible aria-live="polite" style={styles.container}>
       <Text variant={isLarge ? "heading" : "title"} color={color} isCentered maxFontSizeMultiplier={1.5}>
         {title}
       </Text>

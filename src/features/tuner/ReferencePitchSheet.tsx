@@ -12,7 +12,7 @@ import { MAX_REFERENCE_A4_HZ, MIN_REFERENCE_A4_HZ } from "@/core/settings/settin
 import { useSettingsStore } from "@/stores/store-hooks";
 import { SPACING } from "@/theme/metrics";
 
-const COMMON_PITCHES_HZ = [415, 430, 432, 440, 441, 442, 443, 466];
+const COMMON_PITCHES_HZ = [415, 430, 440, 442, 443];
 const RANGE = { minimum: MIN_REFERENCE_A4_HZ, maximum: MAX_REFERENCE_A4_HZ };
 
 interface ReferencePitchSheetProps {
@@ -40,7 +40,9 @@ export function ReferencePitchSheet({ isOpen, onClose }: ReferencePitchSheetProp
           {COMMON_PITCHES_HZ.map((frequencyHz) => (
             <Chip
               key={frequencyHz}
-              label={`${frequencyHz} Hz`}
+              label={String(frequencyHz)}
+              aria-label={`${frequencyHz} Hz`}
+              style={styles.chip}
               isSelected={frequencyHz === referenceA4}
               onPress={() => setReferenceA4(frequencyHz)}
             />
@@ -53,4 +55,5 @@ export function ReferencePitchSheet({ isOpen, onClose }: ReferencePitchSheetProp
 
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xs },
+  chip: { flexGrow: 1 },
 });

@@ -16,6 +16,7 @@ import { useMicrophoneProblem } from "./useMicrophoneProblem";
 import { useNeedle } from "./useNeedle";
 
 const PANEL_HEIGHT = 48;
+const PANEL_MAX_WIDTH = 480;
 const NOTE_FONT_SIZE = 30;
 /** One tick per 5 cents, and a long one per 25. */
 const TICK_INDEXES = Array.from({ length: 21 }, (_, index) => index);
@@ -95,7 +96,15 @@ function PanelScale(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: { height: PANEL_HEIGHT, flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  panel: {
+    width: "100%",
+    maxWidth: PANEL_MAX_WIDTH,
+    height: PANEL_HEIGHT,
+    alignSelf: "center",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+  },
   flexible: { flex: 1 },
   note: { width: 76 },
   cents: { width: 44, textAlign: "right" },

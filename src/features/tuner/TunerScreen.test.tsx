@@ -1,8 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { getAnimatedStyle } from "react-native-reanimated";
 
 import { COLORS } from "@/theme/colors";
 import { advanceTime, pressControl } from "@test/support/render-app";
 import { getDetectedNote, getNeedleCents, playTone, renderTuner, selectInstrument } from "@test/support/tuner-screen";
+
+import { MAX_ANGLE_DEGREES } from "./gauge/gauge-geometry";
 
 async function closeSheet() {
   await pressControl("Close");
@@ -15,6 +18,18 @@ describe("readings", () => {
     expect(getNeedleCents()).toBe(-20);
     expect(screen.getByTestId("needle")).toHaveStyle({ backgroundColor: COLORS.light.warning });
     expect(screen.getByText("Tune up")).toBeOnTheScreen();
+  });
+
+  test("the needle turns to the reading, and fades out when the note ends", async () => {
+    const app = await renderTuner();
+    const getArmStyle = () => getAnimatedStyle(screen.getByTestId("needle-arm"));
+    await playTone(app, 440 * 2 ** (25 / 1200));
+    await advanceTime(300);
+    expect(parseFloat(getArmStyle().transform[0].rotate)).toBeCloseTo(MAX_ANGLE_DEGREES / 2, 0);
+    expect(getArmStyle().opacity).toBe(1);
+    await playTone(app, 0, 300);
+    await advanceTime(800);
+    expect(getArmStyle().opacity).toBe(0);
   });
 
   test("the microphone stops on another tab, and reads again on return", async () => {
@@ -34,7 +49,8 @@ describe("readings", () => {
     await pressControl("442 Hz");
     await closeSheet();
     await playTone(app, 442);
-    expect([getDetectedNote(), screen.queryByText("0.0 cents")]).toEqual(["A 4", expect.anything()]);
+    expect(getDetectedNote()).toBe("A 4");
+    expect(screen.getByText("0.0 cents")).toBeOnTheScreen();
   });
 
   test("Try again recovers a microphone that had failed", async () => {

@@ -1,11 +1,18 @@
 import { useEffect } from "react";
 import { Easing, type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 
+import { clamp } from "@/core/shared/clamp";
 import type { TunerDisplay } from "@/core/tuner/tuner-display";
 import { useTunerStore } from "@/stores/store-hooks";
 
+/** After a stall, a frame's time can precede the animation's start. Unclamped, that throws the needle off the scale. */
+function easeOut(progress: number): number {
+  "worklet";
+  return 1 - (1 - clamp(progress, 0, 1)) ** 2;
+}
+
 /** About three updates of the display, which damps the motion without a visible lag. */
-const DAMPING = { duration: 180, easing: Easing.out(Easing.quad) };
+const DAMPING = { duration: 180, easing: easeOut };
 const FADE_IN = { duration: 80 };
 /** Starts slowly, so that a reading that drops out for a moment does not blink. */
 const FADE_OUT = { duration: 700, easing: Easing.in(Easing.quad) };

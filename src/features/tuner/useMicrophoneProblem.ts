@@ -25,8 +25,7 @@ const PROBLEMS: Partial<Record<CaptureStatus, MicrophoneProblem>> = {
   denied: {
     icon: MicOff,
     title: "Microphone access is off",
-    description:
-      "The tuner needs the microphone to hear your instrument. Allow it for Attacca in your device's settings.",
+    description: "The tuner needs the microphone to hear your instrument. Allow it in your device's settings.",
     actionLabel: "Open settings",
   },
   busy: {

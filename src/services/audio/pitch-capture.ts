@@ -3,6 +3,7 @@ import { createTaskQueue } from "@/core/shared/task-queue";
 
 import type { Services } from "../services";
 import type { AudioLease, AudioSession, AudioSessionEvent } from "./audio-session";
+import type { PermissionResult } from "./microphone";
 import { createPitchRecording, type PitchRecording, type PitchRecordingOptions } from "./pitch-recording";
 
 /** A device change needs one restart. This many failures within the window will not be fixed by another. */
@@ -22,7 +23,7 @@ export type CaptureStatus =
   | "failed";
 
 export interface PitchCapture {
-  /** The first activation asks for permission. Later ones only check it, because Android's dialog would loop. */
+  /** Asks for a missing permission. After a refusal it only checks, because Android's dialog would loop. */
   setActive(isActive: boolean): void;
   /** Starts again at the user's request, and asks for permission if it is missing. */
   retry(): void;
@@ -41,21 +42,19 @@ export function createPitchCapture(options: PitchCaptureOptions): PitchCapture {
   const enqueueTask = createTaskQueue();
   let isActive = false;
   let unsubscribeFromSession: Unsubscribe | undefined;
-  let permissionStatus: "unrequested" | "needs-permission" | "denied" = "unrequested";
+  let permission: PermissionResult | null = null;
   let lease: AudioLease | null = null;
   let recording: PitchRecording | null = null;
   let startTimeMs = 0;
   let failureTimesMs: number[] = [];
 
-  async function obtainPermission(): Promise<boolean> {
-    if (await microphone.hasPermission()) return true;
-    if (permissionStatus === "unrequested") {
+  async function updatePermission(): Promise<void> {
+    if (await microphone.hasPermission()) {
+      permission = "granted";
+    } else if (permission === null || permission === "granted") {
       onStatusChange("needs-permission");
-      const result = await microphone.requestPermission();
-      permissionStatus = result === "denied" ? "denied" : "needs-permission";
-      if (result === "granted") return true;
+      permission = await microphone.requestPermission();
     }
-    return false;
   }
 
   async function stopRecording(): Promise<void> {
@@ -66,10 +65,11 @@ export function createPitchCapture(options: PitchCaptureOptions): PitchCapture {
     audioSession.resetClockMapping();
   }
 
-  async function startRecording(): Promise<CaptureStatus> {
-    if (!isActive) return "off";
-    if (!(await obtainPermission())) return permissionStatus === "denied" ? "denied" : "needs-permission";
-    // The user may have left while the dialog was open.
+  async function startIfActive(): Promise<CaptureStatus> {
+    if (isActive) await updatePermission();
+    if (permission === "denied") return "denied";
+    if (permission === "dismissed") return "needs-permission";
+    // Checked again, because the user may have left while the dialog was open.
     if (!isActive) return "off";
     lease ??= audioSession.acquireLease("tuner");
     await lease.ready;
@@ -97,14 +97,14 @@ export function createPitchCapture(options: PitchCaptureOptions): PitchCapture {
   function handleFailure(): void {
     const timeMs = clock.getMonotonicTimeMs();
     failureTimesMs = [...failureTimesMs.filter((earlierMs) => timeMs - earlierMs < FAILURE_WINDOW_MS), timeMs];
-    enqueueTransition(failureTimesMs.length < MAX_FAILURE_COUNT ? startRecording : async () => "failed");
+    enqueueTransition(failureTimesMs.length < MAX_FAILURE_COUNT ? startIfActive : async () => "failed");
   }
 
   function handleSessionEvent(event: AudioSessionEvent): void {
     const isRouteSettled = recording !== null && clock.getMonotonicTimeMs() - startTimeMs > ROUTE_SETTLING_MS;
     if (event === "interruption-began" && recording !== null) enqueueTransition(async () => "busy");
-    if (event === "interruption-ended") enqueueTransition(startRecording);
-    if (event === "route-changed" && isRouteSettled) enqueueTransition(startRecording);
+    if (event === "interruption-ended") enqueueTransition(startIfActive);
+    if (event === "route-changed" && isRouteSettled) enqueueTransition(startIfActive);
   }
 
   return {
@@ -113,12 +113,12 @@ export function createPitchCapture(options: PitchCaptureOptions): PitchCapture {
       isActive = shouldBeActive;
       if (isActive) unsubscribeFromSession = audioSession.subscribe(handleSessionEvent);
       else unsubscribeFromSession?.();
-      enqueueTransition(startRecording);
+      enqueueTransition(startIfActive);
     },
     retry() {
-      permissionStatus = "unrequested";
+      permission = null;
       failureTimesMs = [];
-      enqueueTransition(startRecording);
+      enqueueTransition(startIfActive);
     },
   };
 }

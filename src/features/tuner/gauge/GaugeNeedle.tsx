@@ -26,7 +26,7 @@ export function GaugeNeedle({ scale }: { scale: number }): ReactElement {
   };
   return (
     <View {...meterProps} style={styles.meter}>
-      <Animated.View style={[styles.arm, armFrame, motionStyle]}>
+      <Animated.View testID="needle-arm" style={[styles.arm, armFrame, motionStyle]}>
         <View testID="needle" style={[styles.needle, { height: NEEDLE_LENGTH * scale, backgroundColor: color }]} />
       </Animated.View>
     </View>

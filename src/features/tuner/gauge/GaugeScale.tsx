@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import Svg, { Line, Text as SvgText } from "react-native-svg";
 
+import { clamp } from "@/core/shared/clamp";
 import { isInTune } from "@/core/tuner/measurement";
 import { MAX_CENTS } from "@/core/tuner/tuner-reading";
 import { useColors } from "@/theme/theme-context";
@@ -16,6 +17,8 @@ const TICK_CENTS = Array.from(
 );
 const LABELLED_CENTS = [-50, -25, 0, 25, 50];
 const LABEL_SIZE = 11;
+/** Labels keep their size on a smaller gauge, down to the scale at which they would touch the ticks. */
+const MIN_LABEL_SCALE = 0.65;
 
 function getPoint(cents: number, radius: number): { x: number; y: number } {
   const radians = ((cents / MAX_CENTS) * MAX_ANGLE_DEGREES * Math.PI) / 180;
@@ -26,7 +29,7 @@ function getLabelPoint(cents: number): { x: number; y: number } {
   if (Math.abs(cents) < MAX_CENTS) return getPoint(cents, ARC_RADIUS + 12);
   // Outside the ends of the arc there is no room, so their labels go below.
   const { x, y } = getPoint(cents, ARC_RADIUS - 14);
-  return { x, y: y + 24 };
+  return { x, y: y + 27 };
 }
 
 export function GaugeScale({ scale }: { scale: number }): ReactElement {
@@ -62,7 +65,7 @@ export function GaugeScale({ scale }: { scale: number }): ReactElement {
           {...getLabelPoint(cents)}
           fill={colors.foregroundLow}
           fontFamily={FONTS.mono}
-          fontSize={LABEL_SIZE / Math.min(1, scale)}
+          fontSize={LABEL_SIZE / clamp(scale, MIN_LABEL_SCALE, 1)}
           textAnchor="middle"
         >
           {formatCents(cents)}
