@@ -8,6 +8,7 @@ import { type Accent, CLICKS_PER_BEAT } from "@/core/metronome/metronome-setting
 import { useMetronomeStore, useSettingsStore } from "@/stores/store-hooks";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
+import { BALL_OVERSHOOT_RATIO } from "./beat/beat-motion";
 import { BeatCue } from "./beat/BeatCue";
 import { BeatOrb } from "./beat/BeatOrb";
 import { getOrbLayout } from "./beat/orb-layout";
@@ -41,6 +42,7 @@ export function BeatOrbs({ height }: BeatOrbsProps): ReactElement {
   });
   // A new layout restarts every animated style that reads it.
   const layout = useMemo(() => getOrbLayout(accents, { width, height }), [accents, width, height]);
+  const marginTop = cueStyle === "bounce" ? BALL_OVERSHOOT_RATIO * layout.maxDiameter : 0;
   const animatedStyle = useAnimatedStyle(() => ({ opacity: position.get()?.isMutedBar ? MUTED_BAR_OPACITY : 1 }));
 
   function cycleAccent(beatIndex: number): void {
@@ -48,7 +50,7 @@ export function BeatOrbs({ height }: BeatOrbsProps): ReactElement {
   }
 
   return (
-    <Animated.View style={[styles.container, { height: layout.height }, animatedStyle]} onLayout={handleLayout}>
+    <Animated.View style={[styles.container, { height: layout.height, marginTop }, animatedStyle]} onLayout={handleLayout}>
       <BeatCue cueStyle={cueStyle} layout={layout} position={position} isForDownbeat />
       <BeatCue cueStyle={cueStyle} layout={layout} position={position} isForDownbeat={false} />
       {layout.orbs.map((orb, beatIndex) => (

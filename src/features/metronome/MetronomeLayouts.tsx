@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
   portraitColumn: { flex: 1, width: "100%", maxWidth: 760, alignSelf: "center" },
   columns: { flex: 1, flexDirection: "row" },
   flexible: { flex: 1 },
-  dialColumn: { flex: 1, paddingBottom: SPACING.xs },
+  dialColumn: { flex: 1, gap: SPACING.xxs, paddingBottom: SPACING.xs },
   beatColumn: { gap: SPACING.sm, paddingBottom: SPACING.xs },
   sidePanel: { width: 380, gap: SPACING.sm },
   sections: { gap: SPACING.md },

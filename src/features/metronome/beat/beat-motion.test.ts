@@ -1,6 +1,6 @@
 import { ORB_STYLES } from "@/core/settings/settings";
 
-import { BALL_DIAMETER_RATIO, getBeatBrightness, getCueFrame } from "./beat-motion";
+import { BALL_DIAMETER_RATIO, BALL_OVERSHOOT_RATIO, getBeatBrightness, getCueFrame } from "./beat-motion";
 import { getOrbLayout } from "./orb-layout";
 
 const LAYOUT = getOrbLayout(["accent", "normal", "normal", "normal"], { width: 358, height: 130 });
@@ -43,6 +43,11 @@ test.each(ORB_STYLES)("the %s cue moves in small steps throughout a beat", (styl
 
 test("the ball rises highest before the downbeat", () => {
   expect(getFrame("bounce", 3, 0.5).y).toBeLessThan(getFrame("bounce", 0, 0.5).y);
+});
+
+test("the ball stays within the room that is reserved above the orbs", () => {
+  const highestY = Math.min(...Array.from({ length: 100 }, (_, step) => getFrame("bounce", 3, step / 100).y));
+  expect(highestY / LAYOUT.maxDiameter - BALL_DIAMETER_RATIO / 2).toBeGreaterThan(-BALL_OVERSHOOT_RATIO);
 });
 
 test("under reduced motion only the opacity changes", () => {

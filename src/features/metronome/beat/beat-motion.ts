@@ -14,7 +14,12 @@ export interface CueFrame {
   opacity: number;
 }
 
-export const BALL_DIAMETER_RATIO = 0.2;
+// Fractions of the layout's `maxDiameter`.
+export const BALL_DIAMETER_RATIO = 0.18;
+const ARC_HEIGHT_RATIOS = { beat: 0.22, downbeat: 0.36 };
+/** How far the highest arc rises above the cells of the first row. */
+export const BALL_OVERSHOOT_RATIO = 0.2;
+const RING_TRAVEL_RATIO = 0.42;
 
 /** A silent bar hides the beat from the eye as well. */
 export function isBeatVisible(position: BeatPosition | null): position is BeatPosition {
@@ -42,7 +47,7 @@ export function isDownbeatNext(position: BeatPosition): boolean {
 /** Closes on the next orb at a constant speed. At scale 1 the ring has the layout's `maxDiameter`. */
 function getRingFrame(layout: OrbLayout, nextOrb: Orb, phase: number): CueFrame {
   "worklet";
-  const scale = (nextOrb.diameter / layout.maxDiameter) * (1 + 0.6 * (1 - phase));
+  const scale = nextOrb.diameter / layout.maxDiameter + RING_TRAVEL_RATIO * (1 - phase);
   return { x: nextOrb.x, y: nextOrb.y, scale, opacity: Math.min(1, 1.5 * phase) };
 }
 
@@ -52,7 +57,7 @@ function getBallFrame(layout: OrbLayout, orb: Orb, nextOrb: Orb, position: BeatP
   const { phase } = position;
   const startY = orb.y - orb.diameter / 2;
   const endY = nextOrb.y - nextOrb.diameter / 2;
-  const arcHeight = layout.maxDiameter * (isDownbeatNext(position) ? 0.42 : 0.28);
+  const arcHeight = layout.maxDiameter * (isDownbeatNext(position) ? ARC_HEIGHT_RATIOS.downbeat : ARC_HEIGHT_RATIOS.beat);
   const ballRadius = (layout.maxDiameter * BALL_DIAMETER_RATIO) / 2;
   return {
     x: orb.x + (nextOrb.x - orb.x) * phase,
