@@ -27,7 +27,8 @@ test("a typed 700 plays a click every 100 ms", async ({ page }) => {
 });
 
 test("dragging the dial a quarter turn clockwise adds 15 BPM", async ({ page }) => {
-  await getDial(page).hover();
+  // Waits until the layout is stable.
+  await getButton(page, "Increase tempo").hover();
   const { x, y, width } = await getDial(page).boundingBox();
   function moveToAngle(degrees) {
     const radians = (degrees * Math.PI) / 180;

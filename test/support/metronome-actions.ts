@@ -10,7 +10,7 @@ import { advanceTime, pressControl } from "./render-app";
 const SHEET_CLOSE_MS = 300;
 
 export function getShownBpm(): number {
-  return screen.getByRole("slider", { name: "Tempo" }).props["aria-valuenow"];
+  return screen.getByRole("adjustable", { name: "Tempo" }).props["aria-valuenow"];
 }
 
 /** Opens typed entry and enters `text` one keystroke at a time, without committing it. */

@@ -29,7 +29,7 @@ test.each([
   [{ bpm: 140 }, "140"],
   [{ beatsPerBar: 3 }, "3/4"],
   [{ bpm: 140, beatUnit: 8 }, "140 · 4/8"],
-  [{ soundId: "wood" }, "New settings"],
+  [{ soundId: "wood" }, "Change"],
 ])("the change %j is named %j", (changes, expectedText) => {
   const next = mergeSettings(DEFAULT_METRONOME_SETTINGS, changes);
   expect(formatSettingsChange(DEFAULT_METRONOME_SETTINGS, next)).toBe(expectedText);

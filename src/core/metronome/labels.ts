@@ -50,7 +50,7 @@ export function formatTempoForSpeech(bpm: number, meter: Meter): string {
 /** Names the tempo and the meter of `next` where they differ from `current`. */
 export function formatSettingsChange(current: MetronomeSettings, next: MetronomeSettings): string {
   const parts = [next.bpm !== current.bpm && next.bpm, !hasSameMeter(current, next) && formatMeter(next)];
-  return joinParts(parts) || "New settings";
+  return joinParts(parts) || "Change";
 }
 
 /** Lists the practice tools that are on. Empty if none is. */

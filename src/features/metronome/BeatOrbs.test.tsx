@@ -2,7 +2,14 @@ import { act, screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
 import { ORB_STYLES } from "@/core/settings/settings";
-import { advanceToTime, flushFrameCallbacks, getOrbLightStyle, startPlayback } from "@test/support/metronome-actions";
+import {
+  advanceToTime,
+  closeSheet,
+  flushFrameCallbacks,
+  getOrbLightStyle,
+  setTempo,
+  startPlayback,
+} from "@test/support/metronome-actions";
 import { advanceTime, pressControl, renderApp } from "@test/support/render-app";
 
 /** Two frames, so that a frame has been drawn since the time that a test names. */
@@ -93,4 +100,32 @@ test("the full-screen view flashes on the downbeat", async () => {
   await advanceToTime(downbeatTimeMs + FRAME_MARGIN_MS);
 
   expect(getStyle("downbeat-flash").opacity).toBeGreaterThan(0.5);
+});
+
+describe("accents", () => {
+  test("pressing an orb cycles through accented, normal and muted", async () => {
+    await renderApp();
+    await pressControl("Beat 1, accented");
+    await pressControl("Beat 1, normal");
+    await pressControl("Beat 1, muted");
+    expect(screen.getByRole("button", { name: "Beat 1, accented" })).toBeOnTheScreen();
+  });
+
+  test("7/8 as 2+2+3 is strongest on 1 and in the middle on 3 and 5", async () => {
+    const { services } = await renderApp();
+    await setTempo("600");
+    await pressControl("Time, 4/4");
+    await pressControl("7/8");
+    await pressControl("2+2+3");
+    await closeSheet();
+
+    await startPlayback(services);
+    await advanceTime(700);
+
+    const levels = services.audioDevice.getClickOnsets().map(({ level }) => level);
+    const [strong, normal, middle] = levels;
+    expect(levels.slice(0, 7)).toEqual([strong, normal, middle, normal, middle, normal, normal]);
+    expect(strong).toBeGreaterThan(middle);
+    expect(middle).toBeGreaterThan(normal);
+  });
 });

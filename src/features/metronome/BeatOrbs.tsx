@@ -50,7 +50,10 @@ export function BeatOrbs({ height }: BeatOrbsProps): ReactElement {
   }
 
   return (
-    <Animated.View style={[styles.container, { height: layout.height, marginTop }, animatedStyle]} onLayout={handleLayout}>
+    <Animated.View
+      style={[styles.container, { height: layout.height, marginTop }, animatedStyle]}
+      onLayout={handleLayout}
+    >
       <BeatCue cueStyle={cueStyle} layout={layout} position={position} isForDownbeat />
       <BeatCue cueStyle={cueStyle} layout={layout} position={position} isForDownbeat={false} />
       {layout.orbs.map((orb, beatIndex) => (

@@ -40,8 +40,10 @@ export function selectPlaybackAction({ running, pendingChange }: MetronomeValues
   return pendingChange === "stop" ? "Stop now" : "Stop";
 }
 
-/** Why the click is not what the controls suggest, in a few words for a toolbar. */
+/** Why the click is not what the controls suggest, in a word or two for a toolbar. */
 export function selectAlertText(state: MetronomeValues): string | null {
   if (state.hasAudioError) return "No sound";
-  return selectPendingChangeText(state) ?? (state.isMuted ? "Muted" : null);
+  if (state.pendingChange === "stop") return "Stopping";
+  if (state.pendingChange === "settings") return `${formatSettingsChange(state.activeSettings, state.settings)} next`;
+  return state.isMuted ? "Muted" : null;
 }

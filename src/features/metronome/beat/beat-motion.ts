@@ -57,7 +57,8 @@ function getBallFrame(layout: OrbLayout, orb: Orb, nextOrb: Orb, position: BeatP
   const { phase } = position;
   const startY = orb.y - orb.diameter / 2;
   const endY = nextOrb.y - nextOrb.diameter / 2;
-  const arcHeight = layout.maxDiameter * (isDownbeatNext(position) ? ARC_HEIGHT_RATIOS.downbeat : ARC_HEIGHT_RATIOS.beat);
+  const arcHeight =
+    layout.maxDiameter * (isDownbeatNext(position) ? ARC_HEIGHT_RATIOS.downbeat : ARC_HEIGHT_RATIOS.beat);
   const ballRadius = (layout.maxDiameter * BALL_DIAMETER_RATIO) / 2;
   return {
     x: orb.x + (nextOrb.x - orb.x) * phase,

@@ -44,7 +44,8 @@ export function TempoDial({ onPressTempo }: { onPressTempo(): void }): ReactElem
           <GestureDetector gesture={gesture}>
             <View
               accessible
-              role="slider"
+              // iOS derives no adjustable trait from role="slider".
+              accessibilityRole="adjustable"
               aria-label="Tempo"
               aria-disabled={isLocked}
               aria-valuemin={MIN_BPM}
