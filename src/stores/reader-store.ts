@@ -52,12 +52,18 @@ export function createReaderStore(dependencies: ReaderStoreDependencies): Reader
     return new Map([...library.getState().missingFileScoreIds].map((scoreId) => [scoreId, "missing"]));
   }
 
+  /** Reads the library, because the link can change during a session. */
+  function applyLinkedPreset(scoreId: string): void {
+    const presetId = library.getState().scores.get(scoreId)?.presetId;
+    if (presetId) presets.getState().applyPreset(presetId);
+  }
+
   return createStore<ReaderState>((set, get, store) => {
     function showSession(session: ReaderSession): void {
       const { score, setName, position } = session;
       const isNewScore = score.id !== get().session?.score.id;
       set({ status: "open", session });
-      if (isNewScore && score.presetId !== null) presets.getState().applyPreset(score.presetId);
+      if (isNewScore) applyLinkedPreset(score.id);
       if (setName === null) library.getState().saveReadingPosition(score.id, position.page);
     }
 

@@ -37,13 +37,22 @@ async function showHalfPageTurn(page: Page): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: "reader-set", path: SET_PATH, prepare: (page) => pressControls(page) },
-  { name: "reader-tools", path: `${SCORE_PATH}&tone=440.3`, prepare: (page) => pressControls(page, "Start metronome", "Tuner") },
+  {
+    name: "reader-tools",
+    path: `${SCORE_PATH}&tone=440.3`,
+    prepare: (page) => pressControls(page, "Start metronome", "Tuner"),
+  },
   { name: "reader-long-title", path: "/reader/canon-in-d?samples=damaged", prepare: (page) => pressControls(page) },
   { name: "reader-one-page", path: "/reader/minuet-in-g?samples=1", prepare: (page) => pressControls(page) },
   { name: "reader-fullscreen", path: SET_PATH, prepare: (page) => pressControls(page, "Fullscreen") },
   { name: "reader-half-page", path: SET_PATH, prepare: showHalfPageTurn },
   { name: "reader-markings", path: SET_PATH, prepare: drawMarkings },
   { name: "reader-layout-sheet", path: SCORE_PATH, prepare: (page) => pressControls(page, "Page layout") },
+  {
+    name: "reader-metronome-menu",
+    path: "/reader/etude?samples=1",
+    prepare: (page) => pressControls(page, /^Metronome settings/),
+  },
   { name: "reader-set-sheet", path: SET_PATH, prepare: (page) => pressControls(page, /1 of 5/) },
   { name: "reader-bookmarks-empty", path: SET_PATH, prepare: (page) => pressControls(page, "Bookmarks") },
   {

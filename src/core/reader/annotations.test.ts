@@ -3,7 +3,15 @@ import { encodeRecord } from "@/core/storage/record-format";
 import { ANNOTATION_FILE_FORMAT, createAnnotationEncoder, formatStrokePath } from "./annotations";
 
 const PEN_STROKE = { id: 'a"1', tool: "pen", colour: "red", points: [[0.25, 0.5]] };
-const HIGHLIGHTER_STROKE = { id: "b", tool: "highlighter", colour: "yellow", points: [[0, 0], [1, 0.5]] };
+const HIGHLIGHTER_STROKE = {
+  id: "b",
+  tool: "highlighter",
+  colour: "yellow",
+  points: [
+    [0, 0],
+    [1, 0.5],
+  ],
+};
 
 test("the encoder writes the same text as encodeRecord, also for strokes it has seen", () => {
   const encodeAnnotations = createAnnotationEncoder();

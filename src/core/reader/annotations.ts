@@ -63,7 +63,9 @@ export function createAnnotationEncoder(): (annotations: Annotations) => string 
   }
 
   return (annotations) => {
-    const pages = Object.entries(annotations).map(([page, strokes]) => `"${page}":[${strokes.map(encodeStroke).join()}]`);
+    const pages = Object.entries(annotations).map(
+      ([page, strokes]) => `"${page}":[${strokes.map(encodeStroke).join()}]`,
+    );
     return `{"version":${version},"data":{${pages.join()}}}`;
   };
 }

@@ -161,6 +161,14 @@ describe("toolbars", () => {
     expect(screen.getByRole("button", { name: "Start metronome" })).toBeDisabled();
   });
 
+  test("the loaded preset can be linked to the score from the mini-bar", async () => {
+    const { stores } = await renderReader("quartet");
+    act(() => stores.presets.getState().applyPreset("presto"));
+    await pressControl(/^Metronome settings/);
+    await pressControl("Load with this score", "switch");
+    expect(stores.library.getState().scores.get("quartet").presetId).toBe("presto");
+  });
+
   test("the title shows the position in a set and jumps within it", async () => {
     await renderReader("prelude?setId=recital");
     await pressControl("prelude, 1 of 3 in Recital");

@@ -1,8 +1,8 @@
 import { act, renderHook } from "@testing-library/react-native";
 
 import { ServicesContext } from "../services-context";
-import { createSystemClock } from "../system/clock";
 import { useRetainedPageViews } from "./useRetainedPageViews";
+import { createSystemClock } from "../system/clock";
 
 const [FIRST, SECOND] = [{ key: "first" }, { key: "second" }];
 
