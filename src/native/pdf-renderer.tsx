@@ -54,9 +54,10 @@ function NativePageView({ ref, ...props }: PageViewProps): ReactElement {
   function handlePageChange(shownPage: number, pageCount: number): void {
     // Without the limit, a page beyond the end would be requested for ever.
     const targetPage = Math.min(latestProps.current.page, pageCount);
-    if (shownPage !== targetPage) pdfRef.current?.setPage(targetPage);
-    // iOS fits a page only on layout, and would crop one that is larger than the last.
-    else if (Platform.OS === "ios" && shownPage !== fittedPage.current) {
+    if (shownPage !== targetPage) {
+      pdfRef.current?.setPage(targetPage);
+    } else if (Platform.OS === "ios" && shownPage !== fittedPage.current) {
+      // iOS fits a page only on layout, and would crop one that is larger than the last.
       fittedPage.current = shownPage;
       setExtraWidth((current) => 1 - current);
     }

@@ -22,7 +22,7 @@ export interface PageEdit extends PageAddress {
 }
 
 /** The movement of a finger that has not lifted yet. */
-export interface StrokeDraft extends PageAddress {
+interface StrokeDraft extends PageAddress {
   /** The page box, relative to the viewport. */
   pageRect: Rect;
   points: StrokePoint[];

@@ -22,8 +22,8 @@ import { createStoredValue } from "./stored-value";
 export interface ReaderDataSlice {
   preferences: ReaderPreferences;
   dataByScoreId: ReadonlyMap<string, ReaderData>;
-  /** Always reads the storage, which a restore may have changed. */
-  loadReaderData(): Promise<void>;
+  /** Always reads the storage, which a restore may have changed. Reports only the unreadable record of `scoreId`. */
+  loadReaderData(scoreId: string): Promise<void>;
   updatePreferences(changes: Partial<ReaderPreferences>): void;
   saveZoom(scoreId: string, zoom: Zoom): void;
   /** Adds `bookmark`, or replaces the one with its id. Resolves to whether it was stored. */
@@ -83,15 +83,15 @@ export function createReaderDataSlice(dependencies: ReaderDataDependencies): Sta
     return {
       preferences: DEFAULT_READER_PREFERENCES,
       dataByScoreId: new Map(),
-      async loadReaderData() {
+      async loadReaderData(scoreId) {
         const [preferences, loaded] = await Promise.all([
           storedPreferences.loadValue(),
           repository.loadRecords().catch(() => null),
         ]);
         if (preferences !== null) set({ preferences });
         if (loaded !== null) set({ dataByScoreId: loaded.records });
-        if (loaded === null || loaded.unreadableRecords.length > 0) {
-          showError("Some bookmarks couldn't be read. They haven't been changed.");
+        if (loaded === null || loaded.unreadableRecords.some(({ id }) => id === scoreId)) {
+          showError("This score's bookmarks couldn't be read. They haven't been changed.");
         }
       },
       updatePreferences(changes) {

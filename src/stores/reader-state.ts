@@ -30,7 +30,7 @@ export interface ReaderValues {
   outlinesByScoreId: ReadonlyMap<string, OutlineEntry[]>;
 }
 
-export interface ReaderActions {
+interface ReaderActions {
   /** With a `setId`, plays that set from page 1 of `scoreId`. Otherwise opens the score on its `lastPage`. */
   openReader(scoreId: string, setId?: string): Promise<void>;
   closeReader(): void;

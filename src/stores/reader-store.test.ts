@@ -170,6 +170,15 @@ describe("stored data", () => {
     expect(notices.getState().notice.message).toMatch(/bookmarks couldn't be saved/);
   });
 
+  test("an unreadable record is reported for its own score only", async () => {
+    const device = await startReaderDevice();
+    device.services.keyValueStore.entries.set("reader-data/quartet", "{");
+    await openReader("minuet", undefined, device);
+    expect(device.notices.getState().notice).toBeNull();
+    await openReader("quartet", undefined, device);
+    expect(device.notices.getState().notice.message).toMatch(/bookmarks couldn't be read/);
+  });
+
   test("the record goes with a deleted score, also if the reader was not opened since the launch", async () => {
     const device = await openReader("quartet");
     await device.reader.getState().saveBookmark("quartet", CODA);

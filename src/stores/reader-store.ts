@@ -73,7 +73,7 @@ export function createReaderStore(dependencies: ReaderStoreDependencies): Reader
       async openReader(scoreId, setId) {
         const openNumber = ++openCount;
         set({ ...CLOSED_VALUES, status: "loading" });
-        await Promise.all([library.getState().loadLibrary(), get().loadReaderData()]);
+        await Promise.all([library.getState().loadLibrary(), get().loadReaderData(scoreId)]);
         if (openNumber !== openCount || get().status !== "loading") return;
 
         const session = createSession(library.getState(), scoreId, setId);

@@ -16,7 +16,7 @@ export const PHONE_PORTRAIT = { width: 390, height: 844 };
 export const PHONE_LANDSCAPE = { width: 844, height: 390 };
 export const TABLET_LANDSCAPE = { width: 1194, height: 834 };
 
-export const QUARTET_OUTLINE: OutlineEntry[] = [{ title: "II. Poco adagio", page: 11, depth: 0 }];
+const QUARTET_OUTLINE: OutlineEntry[] = [{ title: "II. Poco adagio", page: 11, depth: 0 }];
 
 export function createTestScore(id: string, pageCount: number, fields: Partial<Score> = {}): Score {
   const fileProperties = { pageCount, pageAspectRatio: A4_ASPECT_RATIO, contentHash: id };
@@ -55,7 +55,7 @@ export async function storeReaderLibrary(services: FakeServices): Promise<FakeSe
   return services;
 }
 
-export interface ReaderDevice extends AppStores {
+interface ReaderDevice extends AppStores {
   services: FakeServices;
   clock: VirtualClock;
 }

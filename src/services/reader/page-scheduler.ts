@@ -13,7 +13,7 @@ import type { CancelTimer } from "../system/clock";
 /** Turns closer than this are a run, of which only the final page is rendered. It also spaces the renders ahead. */
 const SETTLE_DELAY_MS = 250;
 
-export interface PageScheduler {
+interface PageScheduler {
   requirePages(requiredPages: RequiredPages): void;
 }
 

@@ -48,7 +48,7 @@ export function PageStage({ session, scene, zoom }: PageStageProps): ReactElemen
 
   return (
     <View aria-hidden collapsable={false} style={[styles.viewport, { left: sideMargin, right: sideMargin }]}>
-      <Animated.View testID="page-stage" collapsable={false} style={[StyleSheet.absoluteFill, zoomStyle]}>
+      <Animated.View collapsable={false} style={[StyleSheet.absoluteFill, zoomStyle]}>
         <View collapsable={false}>
           {frames.map((frame, index) => (
             <PagePlaceholder key={index} frame={frame} />

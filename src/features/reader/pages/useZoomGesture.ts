@@ -42,7 +42,6 @@ export function useZoomGesture(scene: Scene, zoom: SharedValue<Zoom>, isAnnotati
     });
 
   const pinch = Gesture.Pinch()
-    .withTestId("page-pinch")
     .onChange(({ scaleChange, focalX, focalY }) => {
       isSingleTouch.set(false);
       zoom.set(scaleZoom(zoom.get(), scaleChange, { x: focalX, y: focalY }, bounds));
