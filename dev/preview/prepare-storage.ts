@@ -9,6 +9,7 @@ import { damageSampleLibrary, seedGeneratedScores, seedSampleLibrary } from "@de
 export async function prepareStorage(services: Services, parameters: URLSearchParams): Promise<void> {
   if (!parameters.has("samples") || (await services.fileStore.listFiles(SCORE_DIRECTORY)).length > 0) return;
   await seedSampleLibrary(services);
-  await seedGeneratedScores(services, Number(parameters.get("generatedScores")));
+  const generatedScoreCount = Number(parameters.get("generatedScores"));
+  if (generatedScoreCount > 0) await seedGeneratedScores(services, generatedScoreCount);
   if (parameters.get("samples") === "damaged") await damageSampleLibrary(services);
 }

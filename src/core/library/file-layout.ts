@@ -1,7 +1,7 @@
 /** Paths are relative to the document directory, whose location changes when iOS updates the app. */
 export const SCORE_DIRECTORY = "scores";
 export const THUMBNAIL_DIRECTORY = "thumbnails";
-export const ANNOTATION_DIRECTORY = "annotations";
+const ANNOTATION_DIRECTORY = "annotations";
 /** Holds one empty marker file, named by score id, for each deletion in progress. */
 export const DELETION_DIRECTORY = "deletions";
 /** Emptied by the first library load of each launch. Await that load before writing here. */

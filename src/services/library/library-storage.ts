@@ -16,7 +16,7 @@ import { createRepository, type UnreadableRecord } from "../storage/repository";
 import { SCORE_COLLECTION } from "../storage/score-collection";
 import { SET_COLLECTION } from "../storage/set-collection";
 
-export type SetsById = ReadonlyMap<string, PerformanceSet>;
+type SetsById = ReadonlyMap<string, PerformanceSet>;
 
 export interface LibraryContents {
   scores: ReadonlyMap<string, Score>;

@@ -19,7 +19,7 @@ export interface InspectionRequest {
   reportError(): void;
 }
 
-export interface Inspection {
+interface Inspection {
   document: PdfDocument;
   /** `null` if the capture failed, which never decides whether the PDF is valid. */
   thumbnailUri: string | null;
