@@ -129,7 +129,7 @@ export function createImportStore({ services, notices, library }: ImportStoreDep
 
     async function recoverScores(): Promise<void> {
       const steps = library.getState().recoverableScoreIds.map((scoreId) => ({
-        fileName: "A score that was missing from the list",
+        fileName: "Found on this device",
         run: () => importer.recoverScore(scoreId),
       }));
       const results = await runSteps("recovery", steps);
