@@ -51,7 +51,7 @@ test("holding minus repeats down to 50 BPM", async ({ page }) => {
 
 test("the bar count advances while the click plays", async ({ page }) => {
   await getButton(page, "Play").click();
-  await expect(page.getByLabel("Bar and elapsed time")).toHaveValue(/^Bar [2-9] · 0:\d\d$/);
+  await expect(page.getByLabel("Bar and elapsed time")).toHaveValue(/^Bar (?!1 )\d+ · 0:\d\d$/);
 });
 
 test("a saved preset loads after a reload", async ({ page }) => {

@@ -65,12 +65,12 @@ export function formatPracticePlan({ bpm, practice }: MetronomeSettings): string
 }
 
 /** "1 bar", "8 bars" or "5 min". */
-export function formatDuration(count: number, unit: StopCondition["unit"]): string {
+function formatDuration(count: number, unit: StopCondition["unit"]): string {
   return unit === "minutes" ? `${count} min` : formatCount(count, "bar");
 }
 
 /** "4:05", or "1:04:05" from one hour. */
-export function formatElapsedTime(elapsedMs: number): string {
+function formatElapsedTime(elapsedMs: number): string {
   "worklet";
   const totalSeconds = Math.floor(elapsedMs / 1000);
   const hours = Math.floor(totalSeconds / 3600);

@@ -1,5 +1,5 @@
 const AVERAGED_TAP_COUNT = 4;
-export const TAP_TIMEOUT_MS = 2000;
+const TAP_TIMEOUT_MS = 2000;
 
 /** Returns the taps that count towards the tempo. A tap after `TAP_TIMEOUT_MS` starts a new series. */
 export function appendTap(tapTimesMs: readonly number[], tapTimeMs: number): number[] {

@@ -7,7 +7,7 @@ import type { Orb, OrbLayout } from "./orb-layout";
 export type CueStyle = OrbStyle | "fade";
 
 /** The centre, scale and opacity of the shape that announces the next beat. */
-export interface CueFrame {
+interface CueFrame {
   x: number;
   y: number;
   scale: number;
