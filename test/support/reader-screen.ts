@@ -9,6 +9,8 @@ import { createFakeServices, type FakeServices } from "@test/fakes/fake-services
 import { PHONE_PORTRAIT, storeReaderLibrary } from "./reader-library";
 import { advanceTime, renderApp, type TestApp } from "./render-app";
 
+/** Query options for the pages, which screen readers do not see. */
+export const HIDDEN = { includeHiddenElements: true };
 const FRAME_DURATION_MS = 100;
 /** Long enough for the whole pool to load and render at the fake renderer's default speed. */
 export const POOL_FILL_TIME_MS = 2000;
@@ -36,11 +38,14 @@ export async function renderReader(path: string, services?: FakeServices): Promi
 
 /** The page that each visible view has finished drawing, or `null` for a blank one. */
 export function getDrawnPages(): (number | null)[] {
-  const options = { includeHiddenElements: true };
   return screen
-    .queryAllByTestId("visible-page", options)
-    .map((element) => within(element).getByTestId("page-view", options).props.drawnPage)
+    .queryAllByTestId("visible-page", HIDDEN)
+    .map((element) => within(element).getByTestId("page-view", HIDDEN).props.drawnPage)
     .sort((first, second) => first - second);
+}
+
+export function getPageLabel(): string {
+  return screen.getByRole("adjustable", { name: "Score" }).props["aria-valuetext"];
 }
 
 export async function tapPage(zone: "left" | "middle" | "right"): Promise<void> {

@@ -56,7 +56,8 @@ export function PageGestures({ session: { score }, scene, zoom }: PageGesturesPr
     <GestureDetector gesture={Gesture.Race(tapGesture, Gesture.Simultaneous(zoomGesture, strokeGesture))}>
       <View
         accessible
-        role="slider"
+        // `role="slider"` gives no adjustable trait on iOS.
+        accessibilityRole="adjustable"
         aria-label="Score"
         aria-valuetext={`Page ${formatVisiblePages(scene)} of ${score.pageCount}`}
         accessibilityHint="Shows or hides the toolbars"
