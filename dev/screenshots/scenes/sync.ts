@@ -89,6 +89,6 @@ export const scenes: Scene[] = [
   {
     name: "sync-audio-delay-member",
     path: `${MEMBER_PATH}&outputRoute=bluetooth`,
-    prepare: (page) => joinSession(page).then(() => pressButton(page, /^Line up/)),
+    prepare: (page) => joinSession(page).then(() => pressButton(page, /^Set your audio delay/)),
   },
 ];

@@ -41,14 +41,15 @@ export function AudioDelayScreen(): ReactElement {
         main={
           <View style={styles.guide}>
             <CalibrationSteps />
-            {hasOrbs && <BeatOrbs height={height * (widthClass === "narrow" ? 0.14 : 0.28)} />}
+            {hasOrbs && <BeatOrbs height={height * (widthClass === "narrow" ? 0.14 : 0.23)} />}
+            {isLow && <RouteOverrideRow route={editedRoute} />}
           </View>
         }
         details={
           <>
             <SegmentedControl label="Output" options={ROUTE_OPTIONS} value={editedRoute} onChange={setSelectedRoute} />
             <OutputLatencyControl route={editedRoute} />
-            <RouteOverrideRow route={editedRoute} />
+            {!isLow && <RouteOverrideRow route={editedRoute} />}
           </>
         }
         actions={

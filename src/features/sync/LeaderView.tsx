@@ -36,16 +36,19 @@ export function LeaderView({ code }: { code: string }): ReactElement {
                 You are the leader
               </Text>
             </View>
-            {isReconnecting && <Callout status="warning" message={RECONNECTING_MESSAGES.leader} />}
             <JoinCodeCard code={code} />
           </>
         }
         details={
           <>
-            <RowGroup>
-              <Row icon={Users} title="Members" value={String(memberCount)} />
-              <AudioDelayRow />
-            </RowGroup>
+            {isReconnecting ? (
+              <Callout status="warning" message={RECONNECTING_MESSAGES.leader} />
+            ) : (
+              <RowGroup>
+                <Row icon={Users} title="Members" value={String(memberCount)} />
+                <AudioDelayRow />
+              </RowGroup>
+            )}
             <ClickOnlyNote />
           </>
         }

@@ -16,12 +16,14 @@ import { FollowerBeat } from "./FollowerBeat";
 import { MuteButton } from "./MuteButton";
 import { PanelLayout } from "./PanelLayout";
 import { RECONNECTING_MESSAGES } from "./sync-messages";
+import { useIsBluetoothDelayUnset } from "./useIsBluetoothDelayUnset";
 
 export function MemberView(): ReactElement {
   const isReconnecting = useSyncStore((state) => state.status === "reconnecting");
   const memberCount = useSyncStore((state) => state.memberCount);
   const quitSession = useSyncStore((state) => state.quitSession);
   const activeSettings = useMetronomeStore((state) => state.activeSettings);
+  const isOfferShown = useIsBluetoothDelayUnset();
 
   return (
     <PanelLayout
@@ -33,18 +35,21 @@ export function MemberView(): ReactElement {
       }
       details={
         <>
-          {isReconnecting && <Callout status="warning" message={RECONNECTING_MESSAGES.member} />}
-          <BluetoothOffer />
-          <SummaryBar
-            items={[
-              { label: "Time", value: formatMeter(activeSettings) },
-              { label: "Subdivision", value: getSubdivisionName(activeSettings) },
-              { label: "Members", value: String(memberCount) },
-            ]}
-          />
+          {isOfferShown && <BluetoothOffer />}
+          {isReconnecting ? (
+            <Callout status="warning" message={RECONNECTING_MESSAGES.member} />
+          ) : (
+            <SummaryBar
+              items={[
+                { label: "Time", value: formatMeter(activeSettings) },
+                { label: "Subdivision", value: getSubdivisionName(activeSettings) },
+                { label: "Members", value: String(memberCount) },
+              ]}
+            />
+          )}
           <RowGroup>
             <VolumeRow leading={<MuteButton />} />
-            <AudioDelayRow />
+            {!isOfferShown && <AudioDelayRow />}
           </RowGroup>
         </>
       }

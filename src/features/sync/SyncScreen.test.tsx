@@ -147,7 +147,7 @@ describe("following", () => {
     await startOtherLeader();
     await submitCode();
 
-    await pressControl(/^Line up your Bluetooth click/);
+    await pressControl(/^Set your audio delay/);
 
     expect(screen.getByRole("radio", { name: "Bluetooth" })).toBeChecked();
   });
