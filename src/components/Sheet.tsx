@@ -1,8 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react";
 
 import { Overlay } from "./Overlay";
-import { SheetPanel, type SheetProps } from "./SheetPanel";
-import { SHEET_ANIMATION_MS } from "./useSheetPosition";
+import { SHEET_ANIMATION_MS, SheetPanel, type SheetProps } from "./SheetPanel";
 
 /**
  * A bottom sheet as tall as its content. `children` mount afresh on each opening, at the app's root: keep a form's

@@ -1,21 +1,20 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { memo, type ReactElement, type ReactNode, useState } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { memo, type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_WIDTHS, RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
-import { useWindowLayout } from "@/theme/useWindowLayout";
 
 import { ConfirmDialog } from "./ConfirmDialog";
 import { IconButton } from "./IconButton";
 import { useOverlayRegistration } from "./OverlayProvider";
 import { SheetContext } from "./sheet-context";
 import { Text } from "./Text";
-import { SHEET_ANIMATION_MS, useSheetPosition } from "./useSheetPosition";
 
+export const SHEET_ANIMATION_MS = 240;
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
 /** A drag that starts sideways belongs to a slider or a row of chips. */
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
@@ -50,8 +49,8 @@ export function SheetPanel({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowLayout();
-  const { sheetRef, handleOutOfView } = useSheetPosition(isOpen, onClose);
+  const sheetRef = useRef<BottomSheet>(null);
+  const [hasSlidOut, setHasSlidOut] = useState(false);
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
   const snapIndex = useSharedValue(-1);
@@ -65,6 +64,18 @@ export function SheetPanel({
 
   const isTopmost = useOverlayRegistration(isOpen, requestClose);
 
+  useEffect(() => {
+    if (isOpen) return;
+    Keyboard.dismiss();
+    sheetRef.current?.forceClose();
+  }, [isOpen]);
+
+  // The library reports the end of any closing animation. Only one that the user's drag started is a dismissal.
+  const reportDismissal = useEffectEvent(() => isOpen && onClose());
+  useEffect(() => {
+    if (hasSlidOut) reportDismissal();
+  }, [hasSlidOut]);
+
   return (
     <View
       aria-modal={isTopmost}
@@ -76,43 +87,44 @@ export function SheetPanel({
       <Animated.View style={[styles.scrim, scrimStyle]}>
         <Pressable aria-hidden focusable={false} style={StyleSheet.absoluteFill} onPress={requestClose} />
       </Animated.View>
-      <BottomSheet
-        ref={sheetRef}
-        // The default merges all content into one screen reader element on iOS.
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        animatedIndex={snapIndex}
-        animationConfigs={ANIMATION_CONFIG}
-        topInset={insets.top + SPACING.xs}
-        enablePanDownToClose={isDismissible && !hasUnsavedChanges}
-        activeOffsetY={DRAG_THRESHOLD}
-        failOffsetX={DRAG_THRESHOLD}
-        keyboardBlurBehavior="restore"
-        containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_WIDTHS.text) / 2) }}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={handleOutOfView}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
-          <View>
-            <FreezableContent isFrozen={!isOpen}>
-              <View style={styles.header}>
-                <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
-                  {title}
-                </Text>
-                {headerAction}
-                {isDismissible && <IconButton icon={X} label="Close" onPress={requestClose} />}
-              </View>
-            </FreezableContent>
-          </View>
-          <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
-            <SheetContext value={setHasUnsavedChanges}>
-              <FreezableContent isFrozen={!isOpen}>{children}</FreezableContent>
-            </SheetContext>
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      {/* Not `topInset`: once that prop changes, as in a rotation, the library misses changes of the height. */}
+      <View pointerEvents="box-none" style={[styles.column, { marginTop: insets.top + SPACING.xs }]}>
+        <BottomSheet
+          ref={sheetRef}
+          // The default merges all content into one screen reader element on iOS.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animatedIndex={snapIndex}
+          animationConfigs={ANIMATION_CONFIG}
+          enablePanDownToClose={isDismissible && !hasUnsavedChanges}
+          activeOffsetY={DRAG_THRESHOLD}
+          failOffsetX={DRAG_THRESHOLD}
+          keyboardBlurBehavior="restore"
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={() => setHasSlidOut(true)}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+            <View>
+              <FreezableContent isFrozen={!isOpen}>
+                <View style={styles.header}>
+                  <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
+                    {title}
+                  </Text>
+                  {headerAction}
+                  {isDismissible && <IconButton icon={X} label="Close" onPress={requestClose} />}
+                </View>
+              </FreezableContent>
+            </View>
+            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
+              <SheetContext value={setHasUnsavedChanges}>
+                <FreezableContent isFrozen={!isOpen}>{children}</FreezableContent>
+              </SheetContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
       <ConfirmDialog
         isOpen={isOpen && isConfirmingDiscard}
         title="Discard your changes?"
@@ -137,6 +149,7 @@ function SheetHandle(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   overlay: { position: "absolute", inset: 0 },
+  column: { flex: 1, width: "100%", maxWidth: MAX_WIDTHS.text, alignSelf: "center" },
   closingOverlay: { pointerEvents: "none" },
   scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
   background: {
