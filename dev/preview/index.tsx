@@ -5,12 +5,14 @@ import { type ReactElement, useEffect, useState } from "react";
 
 import { Root } from "@/Root";
 
+import { applyFontScale } from "./font-scale";
 import { prepareStorage } from "./prepare-storage";
 import { createPreviewServices } from "./preview-services";
 import { completeReactNativeWeb } from "./react-native-web-gaps";
 
 const parameters = new URLSearchParams(window.location.search);
 completeReactNativeWeb();
+if (parameters.has("fontScale")) applyFontScale(Number(parameters.get("fontScale")));
 const services = createPreviewServices(parameters);
 const storagePreparation = prepareStorage(services, parameters);
 

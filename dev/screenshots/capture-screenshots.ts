@@ -17,7 +17,12 @@ const COLOR_SCHEMES = ["dark", "light"] as const;
 const SETTLE_TIME_MS = 700;
 
 const { values: options } = parseArgs({
-  options: { filter: { type: "string", default: "" }, "skip-export": { type: "boolean", default: false } },
+  options: {
+    filter: { type: "string", default: "" },
+    "font-scale": { type: "string" },
+    workers: { type: "string", default: "2" },
+    "skip-export": { type: "boolean", default: false },
+  },
 });
 
 async function loadScenes(): Promise<Scene[]> {
@@ -40,7 +45,9 @@ async function captureScene(browser: Browser, baseURL: string, scene: Scene): Pr
   page.on("pageerror", (error) => console.error(`${scene.name}: ${error.stack}`));
   const devtools = await page.context().newCDPSession(page);
   try {
-    await page.goto(scene.path);
+    const url = new URL(scene.path, baseURL);
+    if (options["font-scale"]) url.searchParams.set("fontScale", options["font-scale"]);
+    await page.goto(url.href);
     await page.getByRole("heading").or(page.getByRole("button")).first().waitFor();
     await scene.prepare?.(page);
     const images: Buffer[] = [];
@@ -66,15 +73,21 @@ async function captureScreenshots(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const server = await startPreviewServer();
   const browser = await chromium.launch(getChromiumOptions());
-  for (const scene of await loadScenes()) {
-    try {
-      await captureScene(browser, server.url, scene);
-      console.log(`Captured ${scene.name}`);
-    } catch (error) {
-      console.error(`Scene "${scene.name}" failed:`, error);
-      process.exitCode = 1;
+  const pendingScenes = await loadScenes();
+
+  async function capturePendingScenes(): Promise<void> {
+    for (let scene = pendingScenes.shift(); scene; scene = pendingScenes.shift()) {
+      try {
+        await captureScene(browser, server.url, scene);
+        console.log(`Captured ${scene.name}`);
+      } catch (error) {
+        console.error(`Scene "${scene.name}" failed:`, error);
+        process.exitCode = 1;
+      }
     }
   }
+
+  await Promise.all(Array.from({ length: Number(options.workers) }, capturePendingScenes));
   await browser.close();
   server.close();
 }

@@ -24,7 +24,14 @@ export function Chip({ label, isSelected, icon, trailingIcon, style, ...props }:
     <Touchable aria-selected={isSelected} {...props} style={[styles.target, style]}>
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         {icon && <Icon icon={icon} size={15} color={color} />}
-        <Text variant="captionStrong" color={color} numberOfLines={1} isTabular style={styles.label}>
+        <Text
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          isTabular
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size={15} color={color} />}

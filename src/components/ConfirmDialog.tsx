@@ -1,13 +1,14 @@
 import { type ReactElement, useEffect } from "react";
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
 
-import { RADII, SPACING } from "@/theme/metrics";
+import { SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
 
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
 import { useOverlayRegistration } from "./OverlayProvider";
 import { Text } from "./Text";
+import { useDialogStyles } from "./useDialogStyles";
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -30,6 +31,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement | null {
   const styles = useStyles();
+  const dialogStyles = useDialogStyles();
   const isTopmost = useOverlayRegistration(isOpen, onCancel);
   useEffect(() => {
     if (isOpen) Keyboard.dismiss();
@@ -38,12 +40,17 @@ export function ConfirmDialog({
   if (!isOpen) return null;
   return (
     <Overlay>
-      <View aria-modal={isTopmost} aria-hidden={!isTopmost} style={styles.overlay} onAccessibilityEscape={onCancel}>
+      <View
+        aria-modal={isTopmost}
+        aria-hidden={!isTopmost}
+        style={dialogStyles.overlay}
+        onAccessibilityEscape={onCancel}
+      >
         <Pressable aria-hidden focusable={false} style={StyleSheet.absoluteFill} onPress={onCancel} />
         <ScrollView
           role="alertdialog"
           aria-label={title}
-          style={styles.dialog}
+          style={dialogStyles.card}
           contentContainerStyle={styles.content}
           alwaysBounceVertical={false}
         >
@@ -67,23 +74,6 @@ export function ConfirmDialog({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  overlay: {
-    position: "absolute",
-    inset: 0,
-    alignItems: "center",
-    justifyContent: "center",
-    padding: SPACING.lg,
-    backgroundColor: colors.scrim,
-  },
-  dialog: {
-    flexGrow: 0,
-    width: "100%",
-    maxWidth: 380,
-    borderRadius: RADII.sheet,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.backgroundOverlay,
-  },
   content: { gap: SPACING.xs, padding: SPACING.lg },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: SPACING.md },
   action: { flexGrow: 1 },

@@ -31,6 +31,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gutter, isLow } = useWindowLayout();
+  const isLarge = !isLow && !leadingAction;
   const buttonPadding = gutter - ICON_BUTTON_INSET;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
@@ -44,10 +45,10 @@ export function Screen({
         >
           {leadingAction}
           <Text
-            variant={isLow || leadingAction ? "title" : "heading"}
+            variant={isLarge ? "heading" : "title"}
             role="heading"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={isLarge ? 1 : 1.5}
             style={styles.title}
           >
             {title}

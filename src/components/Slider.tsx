@@ -19,11 +19,13 @@ interface SliderProps {
   onChange(value: number): void;
 }
 
-export function Slider({ label, minimum, maximum, style, onChange, ...props }: SliderProps): ReactElement {
+export function Slider({ label, value, minimum, maximum, style, onChange, ...props }: SliderProps): ReactElement {
   const colors = useColors();
   return (
     <NativeSlider
       {...props}
+      // The library treats 0 as no value, and would leave the thumb where it was.
+      value={value === 0 ? Number.EPSILON : value}
       accessibilityLabel={label}
       minimumValue={minimum}
       maximumValue={maximum}

@@ -12,6 +12,7 @@ import { useIsInSheet } from "./sheet-context";
 import { MAX_FONT_SCALE, Text } from "./Text";
 
 export interface TextFieldProps extends TextInputProps {
+  ref?(input: { focus(): void } | null | undefined): void;
   label: string;
   /** Leaves `label` to screen readers, for a field whose icon or placeholder names it. */
   isLabelHidden?: boolean;

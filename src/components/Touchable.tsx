@@ -13,7 +13,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
       role="button"
       {...props}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && !props["aria-busy"] && styles.disabled]}
     />
   );
 }
