@@ -33,6 +33,8 @@ export interface ReaderValues {
 interface ReaderActions {
   /** With a `setId`, plays that set from page 1 of `scoreId`. Otherwise opens the score on its `lastPage`. */
   openReader(scoreId: string, setId?: string): Promise<void>;
+  /** Shows a session that was closed, without loading its preset again. */
+  resumeSession(session: ReaderSession): void;
   closeReader(): void;
   turnPage(direction: Direction, viewport: Size): void;
   showPage(page: number): void;

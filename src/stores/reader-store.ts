@@ -81,6 +81,7 @@ export function createReaderStore(dependencies: ReaderStoreDependencies): Reader
         if (session !== null) showSession(session);
         else set({ status: library.getState().status === "failed" ? "library-failed" : "score-not-found" });
       },
+      resumeSession: (session) => set({ status: "open", session, fileErrorsByScoreId: getMissingFileErrors() }),
       closeReader() {
         set(CLOSED_VALUES);
         void library.getState().flushReadingPosition();

@@ -3,7 +3,7 @@ import { createElement, type ReactElement, useEffect, useEffectEvent, useImperat
 import { A4_ASPECT_RATIO, type PdfDocument } from "@/core/reader/pdf-document";
 import type { PageViewProps, PdfRenderer } from "@/services/reader/pdf-renderer";
 import { UNMOUNT_DELAY_MS } from "@/services/reader/useRetainedPageViews";
-import type { Clock } from "@/services/system/clock";
+import type { CancelTimer, Clock } from "@/services/system/clock";
 
 import type { FakeFileStore } from "./fake-file-store";
 
@@ -24,14 +24,17 @@ export function parseFakePdf(content: Buffer | undefined): PdfDocument | null {
 export interface FakePdfRenderer extends PdfRenderer {
   /** From mount to `onLoad` or `onError`. */
   loadDurationMs: number;
-  /** From the load, or a change of `page`, until the view's `drawnPage` prop holds that page. */
+  /** Of one page. As on Android, all views share one lock, so a render waits for every earlier one. */
   renderDurationMs: number;
   mountCount: number;
   /** Each use that would reload or crash a phone's view. A test expects none. */
   violations: string[];
 }
 
-/** Each view is a host element with `testID` "page-view", its `fileUri`, and a `drawnPage` that is `null` while blank. */
+/**
+ * Each view is a host element with `testID` "page-view" and the props `fileUri`, `mountIndex` and `drawnPage`, which is
+ * `null` while the view is blank.
+ */
 export function createFakePdfRenderer(referenceClock: Clock, fileStore: FakeFileStore): FakePdfRenderer {
   const renderer: FakePdfRenderer = {
     loadDurationMs: 50,
@@ -41,13 +44,25 @@ export function createFakePdfRenderer(referenceClock: Clock, fileStore: FakeFile
     PageView,
   };
 
-  function startView(fileUri: string, onResult: (document: PdfDocument | null) => void): () => void {
-    renderer.mountCount += 1;
+  let lockReleaseTimeMs = -Infinity;
+
+  function startRender(onDrawn: () => void): CancelTimer {
+    const timeMs = referenceClock.getMonotonicTimeMs();
+    lockReleaseTimeMs = Math.max(lockReleaseTimeMs, timeMs) + renderer.renderDurationMs;
+    return referenceClock.startTimeout(onDrawn, lockReleaseTimeMs - timeMs);
+  }
+
+  function countMount(): number {
+    return renderer.mountCount++;
+  }
+
+  function startLoad(fileUri: string, onResult: (document: PdfDocument | null) => void): CancelTimer {
     const readDocument = (): void => onResult(parseFakePdf(fileStore.readUri(fileUri)));
     return referenceClock.startTimeout(readDocument, renderer.loadDurationMs);
   }
 
   function PageView({ ref, fileUri, page, pageCount, width, height, onLoad, onError }: PageViewProps): ReactElement {
+    const [mountIndex] = useState(countMount);
     const [isLoaded, setIsLoaded] = useState(false);
     const [drawnPage, setDrawnPage] = useState<number | null>(null);
     const [renderStartTimesMs] = useState<number[]>([]);
@@ -59,12 +74,12 @@ export function createFakePdfRenderer(referenceClock: Clock, fileStore: FakeFile
       if (document === null) onError();
       else onLoad(document);
     });
-    useEffect(() => startView(fileUri, (document) => reportResult(document)), [fileUri]);
+    useEffect(() => startLoad(fileUri, (document) => reportResult(document)), [fileUri]);
 
     useEffect(() => {
       if (!isLoaded) return;
       renderStartTimesMs.push(referenceClock.getMonotonicTimeMs());
-      return referenceClock.startTimeout(() => setDrawnPage(page), renderer.renderDurationMs);
+      return startRender(() => setDrawnPage(page));
     }, [isLoaded, page, renderStartTimesMs]);
 
     useEffect(() => {
@@ -88,7 +103,12 @@ export function createFakePdfRenderer(referenceClock: Clock, fileStore: FakeFile
     }));
 
     // A host element by name keeps React Native out of the tests that run without screens.
-    return createElement("View", { testID: "page-view", fileUri, drawnPage: drawnPage === page ? page : null });
+    return createElement("View", {
+      testID: "page-view",
+      fileUri,
+      mountIndex,
+      drawnPage: drawnPage === page ? page : null,
+    });
   }
 
   return renderer;

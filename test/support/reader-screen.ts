@@ -13,7 +13,7 @@ import { advanceTime, renderApp, type TestApp } from "./render-app";
 export const HIDDEN = { includeHiddenElements: true };
 const FRAME_DURATION_MS = 100;
 /** Long enough for the whole pool to load and render at the fake renderer's default speed. */
-export const POOL_FILL_TIME_MS = 2000;
+export const POOL_FILL_TIME_MS = 1000;
 
 /** React renders only when an `act` ends, so timers that effects start need time to pass in steps. */
 export async function advanceFrames(durationMs: number): Promise<void> {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { Platform, StyleSheet } from "react-native";
 
-import { createFakePdf } from "@test/fakes/fake-pdf-renderer";
 import { createFakeServices } from "@test/fakes/fake-services";
 import { PHONE_LANDSCAPE, storeReaderLibrary, TABLET_LANDSCAPE } from "@test/support/reader-library";
 import {
@@ -15,11 +15,15 @@ import {
   swipePage,
   tapPage,
 } from "@test/support/reader-screen";
-import { advanceTime, pressControl } from "@test/support/render-app";
+import { advanceTime, pressControl, renderApp } from "@test/support/render-app";
 
-async function pressKey(services, key, options?) {
-  act(() => services.keyEvents.pressKey(key, options));
-  await advanceTime(100);
+const addUrlListener = jest.spyOn(jest.requireMock("expo-linking"), "addEventListener");
+
+/** Delivers `url` to the router as the operating system does. */
+async function openUrl(url) {
+  const [, listener] = addUrlListener.mock.lastCall;
+  await act(() => listener({ url }));
+  await advanceFrames(300);
 }
 
 describe("page turns", () => {
@@ -51,7 +55,8 @@ describe("page turns", () => {
     const services = await storeReaderLibrary(createFakeServices());
     services.pdfRenderer.renderDurationMs = 3000;
     await renderReader("prelude?setId=recital", services);
-    await advanceFrames(5000 - POOL_FILL_TIME_MS);
+    // The first turn comes 5 s after the first page has appeared.
+    await advanceFrames(3000 + 5000 - POOL_FILL_TIME_MS);
 
     const drawnPages = [];
     for (const zone of [...Array(6).fill("right"), ...Array(6).fill("left")]) {
@@ -70,6 +75,25 @@ describe("page turns", () => {
       await advanceFrames(300);
     }
     expect(services.pdfRenderer).toMatchObject({ mountCount: 4, violations: [] });
+  });
+
+  test("turns through a set never reorder the page views", async () => {
+    await renderReader("prelude?setId=recital");
+    for (const zone of ["right", "right", "right", "right", "left", "left", "left"]) {
+      await tapPage(zone);
+      await advanceFrames(600);
+      const mountIndices = screen.getAllByTestId("page-view", HIDDEN).map(({ props }) => props.mountIndex);
+      expect(mountIndices).toEqual(mountIndices.toSorted((first, second) => first - second));
+      // Fabric applies a `zIndex` by reordering the native views.
+      expect(screen.getByTestId("visible-page", HIDDEN)).toHaveStyle({ zIndex: undefined });
+    }
+  });
+
+  test("a waiting page changes the visible one by at most one 8-bit step", async () => {
+    await renderReader("quartet");
+    const [waitingPage] = screen.getAllByTestId("hidden-page", HIDDEN);
+    const alphaStepCount = Math.round(StyleSheet.flatten(waitingPage.props.style).opacity * 255);
+    expect(alphaStepCount).toBe(Platform.OS === "ios" ? 1 : 0);
   });
 
   test("leaving straight after a turn unmounts no page view in mid-render", async () => {
@@ -92,72 +116,64 @@ describe("page turns", () => {
     fireEvent(screen.getByLabelText("Page"), "valueChange", 5);
     await advanceFrames(POOL_FILL_TIME_MS);
     setWindowSize(windowSize);
-    await advanceFrames(5000);
+    await advanceFrames(2 * POOL_FILL_TIME_MS);
     expect(getDrawnPages()).toEqual(expectedPages);
     expect(stores.library.getState().scores.get("quartet").lastPage).toBe(5);
     expect(services.pdfRenderer.violations).toEqual([]);
   });
 });
 
-describe("pedals", () => {
-  test("Page Down held for 2 s turns once", async () => {
-    const { services } = await renderReader("quartet");
-    for (let count = 0; count < 20; count++) await pressKey(services, "PageDown", { isRepeat: count > 0 });
-    expect(getPageLabel()).toBe("Page 2 of 27");
+describe("above the navigator", () => {
+  test("the reader mounts nothing at start-up", async () => {
+    await renderApp();
+    expect(screen.queryByTestId("reader-host", HIDDEN)).toBeNull();
   });
 
-  test("contact bounce turns once", async () => {
-    const { services } = await renderReader("quartet");
-    act(() => services.keyEvents.pressKey("Space"));
-    await advanceTime(20);
-    await pressKey(services, "Space");
-    expect(getPageLabel()).toBe("Page 2 of 27");
+  test("a screen reader cannot reach the tabs beneath the reader", async () => {
+    await renderReader("quartet");
+    expect(screen.queryAllByRole("tab", HIDDEN)).toHaveLength(4);
+    expect(screen.queryAllByRole("tab")).toEqual([]);
   });
 
-  test("keys pause while a sheet is open and work after it closes", async () => {
-    const { services } = await renderReader("quartet");
-    await pressControl("Bookmarks");
-    await pressKey(services, "Space");
-    services.keyEvents.loseFocus();
-    await pressControl("Close");
-    await pressKey(services, "ArrowRight");
-    expect(getPageLabel()).toBe("Page 2 of 27");
+  test("a closed reader is invisible and takes no touches", async () => {
+    await renderReader("quartet");
+    await pressControl("Back");
+    expect(screen.getByTestId("reader-host", HIDDEN)).toHaveStyle({ opacity: 0, pointerEvents: "none" });
   });
 });
 
-describe("links and errors", () => {
+describe("links", () => {
+  test("declining a join link returns to the same page of the set, at the same tempo", async () => {
+    const { stores } = await renderReader("minuet?setId=recital");
+    for (let count = 0; count < 3; count++) await tapPage("right");
+    act(() => stores.metronome.getState().updateSettings({ bpm: 80 }));
+    await openUrl("attacca://join/ABC234");
+    expect(getDrawnPages()).toEqual([]);
+
+    await pressControl("Not now");
+    expect(getPageLabel()).toBe("Page 2 of 4");
+    expect(stores.metronome.getState().settings.bpm).toBe(80);
+  });
+
+  test("a file from another app replaces the reader with the library", async () => {
+    await renderReader("quartet");
+    await openUrl("content://downloads/etude.pdf");
+    expect(getDrawnPages()).toEqual([]);
+    expect(screen.getByRole("heading", { name: "Library" })).toBeVisible();
+    expect(router.canDismiss()).toBe(false);
+  });
+
   test("a link to another score replaces the open one", async () => {
     await renderReader("quartet");
-    act(() => router.push("/reader/minuet"));
-    await advanceFrames(500);
+    await openUrl("attacca://reader/minuet");
     expect(getPageLabel()).toBe("Page 1 of 2");
   });
 
-  test("a missing file can be replaced without leaving the reader", async () => {
-    const services = await storeReaderLibrary(createFakeServices());
-    services.fileStore.files.delete("scores/minuet.pdf");
-    await renderReader("minuet", services);
-    expect(screen.getByText("This score's file is missing")).toBeVisible();
-
-    services.fileExchange.setNextSelection([{ name: "minuet.pdf", content: createFakePdf({ pageCount: 3 }) }]);
-    await pressControl("Replace file");
-    await advanceFrames(3000);
-    expect(getPageLabel()).toBe("Page 1 of 3");
-    expect(getDrawnPages()).toEqual([1]);
-  });
-
-  test("an unreadable file in a set says so, and one pedal press skips it", async () => {
-    const services = await storeReaderLibrary(createFakeServices());
-    services.fileStore.files.set("scores/minuet.pdf", Buffer.from("damaged"));
-    await renderReader("minuet?setId=recital", services);
-    expect(screen.getByText("This PDF can't be opened")).toBeVisible();
-    await pressKey(services, "PageDown");
-    expect(getPageLabel()).toBe("Page 1 of 4");
-  });
-
-  test("a link to an unknown score offers the way back", async () => {
-    await renderReader("deleted");
-    expect(screen.getByText("This score isn't in your library")).toBeVisible();
-    expect(screen.getByRole("button", { name: "Go back" })).toBeVisible();
+  test("Back from a second reader route returns to the first", async () => {
+    await renderReader("quartet");
+    act(() => router.push("/reader/minuet"));
+    await advanceFrames(500);
+    await pressControl("Back");
+    expect(getPageLabel()).toBe("Page 1 of 27");
   });
 });

@@ -1,5 +1,5 @@
 import { BlurTargetView } from "expo-blur";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useReaderStore } from "@/stores/store-hooks";
@@ -12,17 +12,28 @@ import { useScene } from "./pages/useScene";
 import { ReaderOverlay } from "./ReaderOverlay";
 import { ReaderStatus } from "./ReaderStatus";
 
-/** Stays mounted above the navigator, because the page views must outlive the reader's route. */
-export function ReaderHost(): ReactElement {
-  const styles = useStyles();
+/** Mounts the reader when it first opens and keeps it, because the page views must outlive the reader's route. */
+export function ReaderHost(): ReactElement | null {
   const isClosed = useReaderStore((state) => state.status === "closed");
+  const [hasOpened, setHasOpened] = useState(false);
+  if (!isClosed && !hasOpened) setHasOpened(true);
+  return hasOpened ? <ReaderLayers isClosed={isClosed} /> : null;
+}
+
+function ReaderLayers({ isClosed }: { isClosed: boolean }): ReactElement {
+  const styles = useStyles();
   const session = useReaderStore((state) => state.session);
   const scene = useScene(session);
   const zoom = useAnimatedZoom(session, scene);
   const blurTargetRef = useRef<View>(null);
 
   return (
-    <View collapsable={false} style={[styles.host, isClosed && styles.closedHost]}>
+    <View
+      testID="reader-host"
+      aria-hidden={isClosed}
+      collapsable={false}
+      style={[styles.host, isClosed && styles.closedHost]}
+    >
       <BlurTargetView ref={blurTargetRef} style={StyleSheet.absoluteFill}>
         <PageStage session={session} scene={scene} zoom={zoom} />
       </BlurTargetView>

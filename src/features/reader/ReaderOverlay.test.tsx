@@ -1,8 +1,24 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createTone } from "@dev/tone-signal";
-import { advanceFrames, drawStroke, getPageLabel, HIDDEN, renderReader, tapPage } from "@test/support/reader-screen";
-import { pressControl } from "@test/support/render-app";
+import { createFakePdf } from "@test/fakes/fake-pdf-renderer";
+import { createFakeServices } from "@test/fakes/fake-services";
+import { storeReaderLibrary } from "@test/support/reader-library";
+import {
+  advanceFrames,
+  drawStroke,
+  getDrawnPages,
+  getPageLabel,
+  HIDDEN,
+  renderReader,
+  tapPage,
+} from "@test/support/reader-screen";
+import { advanceTime, pressControl } from "@test/support/render-app";
+
+async function pressKey(services, key, options?) {
+  act(() => services.keyEvents.pressKey(key, options));
+  await advanceTime(100);
+}
 
 describe("toolbars", () => {
   test("the screen stays awake in fullscreen, until the reader closes", async () => {
@@ -89,5 +105,61 @@ describe("markings", () => {
     expect(screen.queryAllByTestId("annotation-stroke", HIDDEN)).toHaveLength(1);
     await pressControl("Undo");
     expect(screen.queryAllByTestId("annotation-stroke", HIDDEN)).toEqual([]);
+  });
+});
+
+describe("pedals", () => {
+  test("Page Down held for 2 s turns once", async () => {
+    const { services } = await renderReader("quartet");
+    for (let count = 0; count < 20; count++) await pressKey(services, "PageDown", { isRepeat: count > 0 });
+    expect(getPageLabel()).toBe("Page 2 of 27");
+  });
+
+  test("contact bounce turns once", async () => {
+    const { services } = await renderReader("quartet");
+    act(() => services.keyEvents.pressKey("Space"));
+    await advanceTime(20);
+    await pressKey(services, "Space");
+    expect(getPageLabel()).toBe("Page 2 of 27");
+  });
+
+  test("keys pause while a sheet is open and work after it closes", async () => {
+    const { services } = await renderReader("quartet");
+    await pressControl("Bookmarks");
+    await pressKey(services, "Space");
+    services.keyEvents.loseFocus();
+    await pressControl("Close");
+    await pressKey(services, "ArrowRight");
+    expect(getPageLabel()).toBe("Page 2 of 27");
+  });
+});
+
+describe("errors", () => {
+  test("a missing file can be replaced without leaving the reader", async () => {
+    const services = await storeReaderLibrary(createFakeServices());
+    services.fileStore.files.delete("scores/minuet.pdf");
+    await renderReader("minuet", services);
+    expect(screen.getByText("This score's file is missing")).toBeVisible();
+
+    services.fileExchange.setNextSelection([{ name: "minuet.pdf", content: createFakePdf({ pageCount: 3 }) }]);
+    await pressControl("Replace file");
+    await advanceFrames(3000);
+    expect(getPageLabel()).toBe("Page 1 of 3");
+    expect(getDrawnPages()).toEqual([1]);
+  });
+
+  test("an unreadable file in a set says so, and one pedal press skips it", async () => {
+    const services = await storeReaderLibrary(createFakeServices());
+    services.fileStore.files.set("scores/minuet.pdf", Buffer.from("damaged"));
+    await renderReader("minuet?setId=recital", services);
+    expect(screen.getByText("This PDF can't be opened")).toBeVisible();
+    await pressKey(services, "PageDown");
+    expect(getPageLabel()).toBe("Page 1 of 4");
+  });
+
+  test("a link to an unknown score offers the way back", async () => {
+    await renderReader("deleted");
+    expect(screen.getByText("This score isn't in your library")).toBeVisible();
+    expect(screen.getByRole("button", { name: "Go back" })).toBeVisible();
   });
 });

@@ -46,6 +46,7 @@ export function BlurredBar({ edge, style, children }: BlurredBarProps): ReactEle
         intensity={30}
         style={StyleSheet.absoluteFill}
       />
+      {/* On Android this view also keeps a touch on the bar from the page's gestures, which pass through containers. */}
       <LinearGradient
         colors={edge === "top" ? [outerColor, innerColor] : [innerColor, outerColor]}
         style={StyleSheet.absoluteFill}

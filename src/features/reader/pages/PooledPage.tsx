@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { Dimensions, PixelRatio, StyleSheet, View, type ViewStyle } from "react-native";
+import { Dimensions, PixelRatio, Platform, StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { Rect, Size } from "@/core/reader/geometry";
 import type { PageFrame } from "@/core/reader/layout";
@@ -11,8 +11,11 @@ import { useStores } from "@/stores/store-hooks";
 
 import { AnnotationLayer } from "../annotations/AnnotationLayer";
 
-/** iOS draws no view that is fully transparent or off screen. */
-const WAITING_OPACITY = 0.01;
+/**
+ * A waiting view can lie above the visible one, because views are never reordered. Android renders a transparent view
+ * and iOS does not, so iOS gets one step of an 8-bit alpha channel.
+ */
+const WAITING_OPACITY = Platform.OS === "ios" ? 0.005 : 0;
 /** The clipping view moves by this fraction of the page height, and its content moves back. */
 const CLIP_OFFSETS = { whole: 0, top: -0.5, bottom: 0.5 };
 
