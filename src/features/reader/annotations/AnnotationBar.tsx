@@ -1,17 +1,17 @@
 import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
+import Check from "lucide-react-native/icons/check";
 import Redo2 from "lucide-react-native/icons/redo-2";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { type ReactElement, useEffect, useState } from "react";
 import { BackHandler, StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import type { Scene } from "@/core/reader/scene";
 import type { PageEdit } from "@/stores/annotation-state";
 import { useAnnotationStore, useStores } from "@/stores/store-hooks";
-import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/theme/metrics";
+import { SPACING } from "@/theme/metrics";
 
 import { ToolPicker } from "./ToolPicker";
 import { BlurredBar, useIsSingleRowBar } from "../controls/BlurredBar";
@@ -71,7 +71,13 @@ export function AnnotationBar({ scene }: { scene: Scene }): ReactElement {
             label={isAtTop ? "Move tools to the bottom" : "Move tools to the top"}
             onPress={() => setAtTop(!isAtTop)}
           />
-          <Button label="Done" variant="primary" style={styles.doneButton} onPress={() => setMode("toolbars")} />
+          <IconButton
+            icon={Check}
+            label="Done"
+            color="background"
+            backgroundColor="primary"
+            onPress={() => setMode("toolbars")}
+          />
         </View>
       </View>
     </BlurredBar>
@@ -84,5 +90,4 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexDirection: "row", alignItems: "center" },
   hint: { flexShrink: 1 },
   trailingSide: { justifyContent: "flex-end", gap: SPACING.xxs },
-  doneButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg, borderRadius: RADII.full },
 });

@@ -118,7 +118,7 @@ function PageActions({ session }: SessionProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { minHeight: TITLE_BAR_HEIGHT, flexDirection: "row", alignItems: "center", marginHorizontal: -SPACING.xxs },
-  titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: "center", paddingVertical: SPACING.xxs },
   subtitle: { flexDirection: "row", alignItems: "center", gap: SPACING.xxs },
   setName: { flexShrink: 1 },
   setPosition: { flexShrink: 0 },
