@@ -46,6 +46,11 @@ it.each([
   expect(await fileStore[method]("missing")).toEqual(expected);
 });
 
+it("measures a text file whose write a kill left before its last step", async () => {
+  disk.files.set(fileStore.getUri("annotations/a.json.pending"), Buffer.from("new"));
+  expect(await fileStore.getByteCount("annotations/a.json")).toBe(3);
+});
+
 it("hashes natively, by plain path", async () => {
   await fileStore.computeHash("scores/a.pdf");
   expect(BlobUtil.fs.hash).toHaveBeenCalledWith("/container/Documents/scores/a.pdf", "sha256");

@@ -45,6 +45,7 @@ export function createNativeFileStore(): FileStore {
       return new Directory(Paths.document, directory).exists ? BlobUtil.fs.ls(getPlainPath(directory)) : [];
     },
     async getByteCount(path) {
+      commitPendingFile(path);
       const file = getFile(path);
       return file.exists ? file.size : null;
     },

@@ -85,6 +85,17 @@ describe("backup", () => {
     });
   });
 
+  test("fails if a file changes while it is archived, since a restore would refuse the archive", async () => {
+    const device = createFixtureDevice();
+    const { fileStore } = device.services;
+    fileStore.onOperation = (_operation, path) => {
+      if (path.endsWith(MANIFEST_NAME)) fileStore.files.set("thumbnails/etude.jpg", Buffer.from("Another image"));
+    };
+    await createArchive(device);
+
+    expect(device.stores.backup.getState().status.step).toBe("failed");
+  });
+
   test("writes nothing without enough free space", async () => {
     const device = createFixtureDevice();
     device.services.fileStore.freeByteCount = 1_000;

@@ -1,3 +1,4 @@
+import { getThumbnailPath } from "@/core/library/file-layout";
 import { CAPTURE_DELAY_MS, LOAD_TIMEOUT_MS } from "@/services/library/pdf-inspector";
 import { createFakePdf } from "@test/fakes/fake-pdf-renderer";
 import { createPdfDocument, launchLibrary } from "@test/support/library-harness";
@@ -75,7 +76,7 @@ describe("importing one file", () => {
     await app.importDocuments(ETUDE);
 
     expect(app.getTitles()).toEqual(["Etude"]);
-    expect(app.getLibrary().thumbnailScoreIds.size).toBe(0);
+    expect(app.getLibrary().thumbnailRevisions.size).toBe(0);
   });
 
   it("shows nothing if the picker is cancelled", async () => {
@@ -168,6 +169,33 @@ describe("a PDF without a record", () => {
 
     expect(app.stores.notices.getState().notice.message).toBe("1 PDF couldn't be recovered. Nothing was deleted.");
     expect(app.services.fileStore.files.has("scores/damaged.pdf")).toBe(true);
+  });
+});
+
+describe("refreshing a thumbnail", () => {
+  let score;
+
+  beforeEach(async () => {
+    await app.addScores("Etude");
+    score = app.getScore("Etude");
+    app.services.fileStore.files.set(getThumbnailPath(score.id), Buffer.from("Blank"));
+  });
+
+  async function refreshThumbnail() {
+    void app.stores.imports.getState().refreshThumbnail(score);
+    await app.clock.advanceTime(CAPTURE_DELAY_MS);
+    return app.services.fileStore.readText(getThumbnailPath(score.id));
+  }
+
+  it("stores the new capture", async () => {
+    expect(await refreshThumbnail()).toBe("JPEG");
+  });
+
+  it("keeps the old image and reports a PDF that does not open", async () => {
+    app.handleInspection = (request) => request.reportError();
+
+    expect(await refreshThumbnail()).toBe("Blank");
+    expect(app.stores.notices.getState().notice.message).toMatch(/couldn't be refreshed/);
   });
 });
 

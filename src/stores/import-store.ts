@@ -12,7 +12,7 @@ import type { LibraryStore } from "./library-store";
 import type { NoticeStore } from "./notice-store";
 
 export interface ImportProgress {
-  kind: "import" | "recovery";
+  kind: "import" | "recovery" | "thumbnail";
   fileName: string;
   completedCount: number;
   totalCount: number;
@@ -37,8 +37,10 @@ export interface ImportState {
   pickAndImportFiles(): Promise<void>;
   /** Starts after any earlier import has ended, and resolves once its last prompt is answered. */
   importFiles(files: readonly ExternalFile[]): Promise<void>;
-  /** Lets the user pick a PDF for a score whose file is missing. */
+  /** Lets the user pick a PDF for a score whose file is missing or unreadable. */
   replaceFile(scoreId: string): Promise<void>;
+  /** Captures the first page again, because a capture can fail, or be blank without an error. */
+  refreshThumbnail(score: Score): Promise<void>;
   /** Drops the current file and those after it. Scores that are already imported stay. */
   cancelImport(): void;
   answerPrompt(answer: PromptAnswer): void;
@@ -120,11 +122,16 @@ export function createImportStore({ services, notices, library }: ImportStoreDep
       else if (result?.status === "imported") await showPrompt({ type: "edit", scoreId: result.scoreId });
     }
 
-    async function replaceMissingFile(scoreId: string, file: ExternalFile): Promise<void> {
+    async function replaceScoreFile(scoreId: string, file: ExternalFile): Promise<void> {
       const step = { fileName: file.name, run: () => importer.replaceFile(scoreId, file) };
       const results = await runSteps("import", [step]);
       if (results[0]?.status === "failed") await showPrompt({ type: "summary", results });
       else if (results[0]?.status === "imported") showInfo("File replaced");
+    }
+
+    async function refreshThumbnail({ id, title }: Score): Promise<void> {
+      const [result] = await runSteps("thumbnail", [{ fileName: title, run: () => importer.refreshThumbnail(id) }]);
+      if (result?.status === "failed") showError("The thumbnail couldn't be refreshed. The score hasn't changed.");
     }
 
     async function recoverScores(): Promise<void> {
@@ -152,8 +159,9 @@ export function createImportStore({ services, notices, library }: ImportStoreDep
       importFiles: (files) => enqueueBatch(() => importBatch(files)),
       async replaceFile(scoreId) {
         const [file] = await pickFiles(false);
-        if (file !== undefined) await enqueueBatch(() => replaceMissingFile(scoreId, file));
+        if (file !== undefined) await enqueueBatch(() => replaceScoreFile(scoreId, file));
       },
+      refreshThumbnail: (score) => enqueueBatch(() => refreshThumbnail(score)),
       cancelImport() {
         set({ isCancelled: get().progress !== null });
         inspector.cancelInspection();

@@ -42,7 +42,7 @@ const EMPTY_CONTENTS: LibraryContents = {
   sets: new Map(),
   missingFileScoreIds: new Set(),
   recoverableScoreIds: [],
-  thumbnailScoreIds: new Set(),
+  thumbnailRevisions: new Map(),
   unreadableRecords: [],
 };
 
@@ -77,11 +77,11 @@ export function createLibraryStore({ services, notices, presets }: LibraryStoreD
       await readStorage();
     }
 
-    function runChange(change: () => Promise<void>): Promise<void> {
+    function runChange<Result>(change: () => Promise<Result>): Promise<Result> {
       return enqueueTask(async () => {
         await ensureLoaded();
         if (get().status !== "ready") throw new Error("Library change before a successful load");
-        await change();
+        return change();
       });
     }
 

@@ -1,5 +1,6 @@
 import { expect, test } from "@playwright/test";
 
+import { pressButtons } from "@dev/page-actions";
 import { getSamplePath, pickFiles } from "@dev/pick-files";
 
 /** The share of the visible page's pixels that are dark. */
@@ -16,11 +17,11 @@ function measureInkFraction(page) {
 test("an imported PDF survives a reload, and shows its first page", async ({ page }) => {
   await page.goto("/library");
   await pickFiles(page, "Import PDF", getSamplePath("etude.pdf"));
-  await page.getByRole("button", { name: "Save" }).click();
+  await pressButtons(page, "Save");
 
   await page.reload();
   await expect(page.getByTestId("score-thumbnail")).toBeVisible();
-  await page.getByRole("button", { name: "Etude 3 pages" }).click();
+  await pressButtons(page, "Etude 3 pages");
 
   await expect(page.getByTestId("visible-page").getByTestId("page-view")).toHaveAttribute("data-drawn-page", "1");
   const inkFraction = await measureInkFraction(page);

@@ -64,12 +64,12 @@ export function assertSafeEntries(entries: Entries): void {
   }
 }
 
-/** The archive holds the manifest and the files that it lists, each once and with the listed size. */
-export function assertEntriesMatchManifest(entries: Entries, manifest: Manifest): void {
+/** Whether the archive holds the manifest and the files that it lists, each once and with the listed size. */
+export function isManifestAccurate(manifest: Manifest, entries: Entries): boolean {
   const byteCounts = new Map(entries.map(({ path, byteCount }) => [path, byteCount]));
   const listedFiles = Object.entries(manifest.files);
-  const isMatch =
+  return (
     entries.length === listedFiles.length + 1 &&
-    listedFiles.every(([name, byteCount]) => byteCounts.get(name) === byteCount);
-  if (!isMatch) throw new BackupError({ reason: "damaged" });
+    listedFiles.every(([name, byteCount]) => byteCounts.get(name) === byteCount)
+  );
 }

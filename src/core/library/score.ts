@@ -40,6 +40,10 @@ export type ScoreDetails = Pick<Score, "title" | "composer" | "genre" | "instrum
 /** The fields that come from the PDF. */
 export type ScoreFileProperties = Pick<Score, "pageCount" | "pageAspectRatio" | "contentHash">;
 
+export function findScoreByHash(scores: ReadonlyMap<string, Score>, contentHash: string): Score | undefined {
+  return [...scores.values()].find((score) => score.contentHash === contentHash);
+}
+
 export function createScore(fields: Pick<Score, "id" | "title" | "importedAt"> & ScoreFileProperties): Score {
   return {
     composer: null,

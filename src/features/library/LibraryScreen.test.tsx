@@ -81,6 +81,15 @@ describe("the list", () => {
     expect(getListedTitles()).toHaveLength(3);
   });
 
+  it("shows a refreshed thumbnail under a URI that no cache holds", async () => {
+    await renderLibrary(await createLibraryDevice([{ title: "Rag" }]));
+    const getThumbnailUri = () => screen.getByTestId("score-thumbnail", HIDDEN).props.source.uri;
+    const previousUri = getThumbnailUri();
+    await chooseMenuAction("Rag", "Refresh thumbnail");
+    await advanceFrames(FILE_IMPORT_DURATION_MS);
+    expect(getThumbnailUri()).not.toBe(previousUri);
+  });
+
   it("replaces a missing file", async () => {
     services.fileStore.files.delete("scores/Rag.pdf");
     await renderLibrary(services);

@@ -1,6 +1,7 @@
 import { createScore, RECOVERED_SCORE_TITLE } from "@/core/library/score";
 import { DEFAULT_SETTINGS } from "@/core/settings/settings";
 import {
+  createArchive,
   createDevice,
   createFixtureDevice,
   getStoredData,
@@ -85,6 +86,15 @@ describe("a score with the same PDF under another id", () => {
     expect(device.services.fileStore.files.has("annotations/copy.json")).toBe(true);
     expect(readRecord(device, "scores/copy").pageAspectRatio).toBe(0.7071);
   });
+});
+
+test("a PDF without a record is not recovered beside a score that has the same PDF", async () => {
+  const [source, device] = [createFixtureDevice(), createDeviceWithEtude({ id: "copy", title: "Hanon 1-3" })];
+  source.services.keyValueStore.entries.delete("scores/etude");
+  await restoreArchive(device, await createArchive(source));
+
+  expect(device.stores.library.getState().recoverableScoreIds).toEqual([]);
+  expect(device.services.fileStore.files.has("annotations/copy.json")).toBe(true);
 });
 
 test("a recovered score gets its title back", async () => {

@@ -12,6 +12,8 @@ import type { BackupTask } from "./backup-task";
 import { countRecords, loadRecordTables, type RecordTable, type RecordTables } from "./record-tables";
 import { createScoreMerger } from "./score-merger";
 import type { LibraryStorage } from "../library/library-storage";
+import { createRepository } from "../storage/repository";
+import { SCORE_COLLECTION } from "../storage/score-collection";
 import type { RandomSource } from "../system/system-services";
 
 type TranslateId = (backupId: string) => string;
@@ -112,7 +114,8 @@ export async function mergeBackup(
     if (hasTakenPdf && match.deviceRecord !== null) replacedFileCount += 1;
     onProgress((index + 1) / scores.length);
   }
-  await scoreMerger.mergeUnrecordedScores();
+  const { records: mergedScores } = await createRepository(keyValueStore, SCORE_COLLECTION).loadRecords();
+  await scoreMerger.mergeUnrecordedScores(mergedScores);
   await restoreSets(device.sets, sets, toScoreId);
   await restoreReaderData(device, backup, toScoreId);
   await restoreAllPreferences(device, backup, createIdTranslator(tunings));

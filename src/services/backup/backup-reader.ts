@@ -1,10 +1,10 @@
 import {
-  assertEntriesMatchManifest,
   assertSafeEntries,
   decodeManifest,
   getEntryName,
   getTotalByteCount,
   hasZipSignature,
+  isManifestAccurate,
   type Manifest,
   MANIFEST_NAME,
 } from "@/core/backup/archive-format";
@@ -45,7 +45,7 @@ async function readManifest(task: BackupTask, archivePath: string): Promise<Mani
   assertSafeEntries(entries);
   await extractEntries(task, archivePath, task.workDirectory, { entryPath: MANIFEST_NAME });
   const manifest = decodeManifest((await fileStore.readText(`${task.workDirectory}/${MANIFEST_NAME}`)) ?? "");
-  assertEntriesMatchManifest(entries, manifest);
+  if (!isManifestAccurate(manifest, entries)) throw new BackupError({ reason: "damaged" });
   return manifest;
 }
 

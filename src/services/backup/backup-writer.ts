@@ -3,6 +3,7 @@ import {
   encodeManifest,
   getEntryName,
   getTotalByteCount,
+  isManifestAccurate,
   type Manifest,
   MANIFEST_NAME,
 } from "@/core/backup/archive-format";
@@ -62,6 +63,10 @@ export async function writeBackup(task: BackupTask): Promise<WrittenBackup> {
   await fileStore.writeText(manifestPath, encodeManifest(manifest));
   const stopWatching = watchArchiveSize(task, archivePath, getTotalByteCount(manifest));
   await archiver.createArchive([manifestPath, ...byteCounts.keys()], archivePath, task.signal).finally(stopWatching);
+  // A restore would refuse the whole archive if a file was rewritten after it was measured.
+  if (!isManifestAccurate(manifest, (await archiver.listEntries(archivePath)) ?? [])) {
+    throw new Error(`Archive "${archivePath}" does not match its manifest`);
+  }
 
   return {
     archivePath,

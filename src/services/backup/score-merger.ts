@@ -1,7 +1,7 @@
 import { mergeAnnotations, mergeScores } from "@/core/backup/merge-rules";
 import type { RecordMatch } from "@/core/backup/record-matching";
 import { getAnnotationPath, getScorePath, getThumbnailPath } from "@/core/library/file-layout";
-import type { Score } from "@/core/library/score";
+import { findScoreByHash, type Score } from "@/core/library/score";
 import { ANNOTATION_FILE_FORMAT } from "@/core/reader/annotations";
 import { isDeepEqual } from "@/core/shared/is-deep-equal";
 import { decodeRecord, encodeRecord } from "@/core/storage/record-format";
@@ -13,8 +13,8 @@ import type { FileStore } from "../storage/file-store";
 export interface ScoreMerger {
   /** Resolves to whether the device took the backup's PDF. */
   mergeScore(match: RecordMatch<Score>, presetId: string | null): Promise<boolean>;
-  /** For the PDFs that have no record in the backup. The library then recovers them. */
-  mergeUnrecordedScores(): Promise<void>;
+  /** For the PDFs that have no record in the backup. The library recovers those that `deviceScores` lacks. */
+  mergeUnrecordedScores(deviceScores: ReadonlyMap<string, Score>): Promise<void>;
 }
 
 export function createScoreMerger(fileStore: FileStore, storage: LibraryStorage, backup: OpenedBackup): ScoreMerger {
@@ -54,6 +54,13 @@ export function createScoreMerger(fileStore: FileStore, storage: LibraryStorage,
     else if (!isDeepEqual(deviceScore, mergedScore)) await storage.saveScore(mergedScore);
   }
 
+  /** Matches a PDF without a record by id, then by content. An unmatched one keeps its id. */
+  async function findDeviceId(backupId: string, deviceScores: ReadonlyMap<string, Score>): Promise<string> {
+    const pdfPath = backup.findExtractedPath(getScorePath(backupId));
+    if (pdfPath === null || deviceScores.has(backupId)) return backupId;
+    return findScoreByHash(deviceScores, await fileStore.computeHash(pdfPath))?.id ?? backupId;
+  }
+
   return {
     async mergeScore({ backupRecord, deviceRecord, id }, presetId) {
       const score = { ...backupRecord, id, fileUri: getScorePath(id), presetId };
@@ -70,11 +77,12 @@ export function createScoreMerger(fileStore: FileStore, storage: LibraryStorage,
       await restoreAnnotations(backupRecord.id, id);
       return pdfPath !== null;
     },
-    async mergeUnrecordedScores() {
-      for (const id of backup.pdfScoreIds) {
-        if (backup.tables.scores.records.has(id)) continue;
-        await restoreMissingFile(getScorePath, id, id);
-        await restoreAnnotations(id, id);
+    async mergeUnrecordedScores(deviceScores) {
+      for (const backupId of backup.pdfScoreIds) {
+        if (backup.tables.scores.records.has(backupId)) continue;
+        const id = await findDeviceId(backupId, deviceScores);
+        await restoreMissingFile(getScorePath, backupId, id);
+        await restoreAnnotations(backupId, id);
       }
     },
   };

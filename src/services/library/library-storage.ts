@@ -25,7 +25,8 @@ export interface LibraryContents {
   missingFileScoreIds: ReadonlySet<string>;
   /** Scores whose PDF exists and whose record does not. */
   recoverableScoreIds: readonly string[];
-  thumbnailScoreIds: ReadonlySet<string>;
+  /** Has each score with a thumbnail. The value counts its writes since launch, because images are cached by URI. */
+  thumbnailRevisions: ReadonlyMap<string, number>;
   /** Score and set records that stay stored but are not shown. */
   unreadableRecords: readonly UnreadableRecord[];
 }
@@ -36,10 +37,10 @@ export interface LibraryStorage {
   saveScore(score: Score): Promise<void>;
   /** Moves the PDF at `sourcePath` into the library, and stores `score` for it. */
   addScore(score: Score, sourcePath: string): Promise<void>;
-  /** Does the same for a score that exists and has no PDF. */
+  /** Does the same for a score whose PDF is missing or unreadable. */
   replaceScoreFile(score: Score, sourcePath: string): Promise<void>;
-  /** Moves the image at `sourcePath` into the library. */
-  saveThumbnail(scoreId: string, sourcePath: string): Promise<void>;
+  /** Moves the image at `sourcePath` into the library, and resolves to its revision. */
+  saveThumbnail(scoreId: string, sourcePath: string): Promise<number>;
   /** The score is deleted once this resolves. `finishDeletions` or the next load removes what belongs to it. */
   commitDeletion(scoreId: string): Promise<void>;
   /** Removes the scores' entries and files, and resolves to `sets` without those entries. Never rejects. */
@@ -55,8 +56,10 @@ export function createLibraryStorage(services: Pick<Services, "keyValueStore" | 
   const { keyValueStore, fileStore } = services;
   const scoreRepository = createRepository(keyValueStore, SCORE_COLLECTION);
   const setRepository = createRepository(keyValueStore, SET_COLLECTION);
+  const thumbnailWriteCounts = new Map<string, number>();
   let hasLoaded = false;
 
+  const getThumbnailRevision = (scoreId: string): number => thumbnailWriteCounts.get(scoreId) ?? 0;
   const saveScore = (score: Score): Promise<void> => scoreRepository.saveRecord(score.id, score);
   const saveSet = (set: PerformanceSet): Promise<void> => setRepository.saveRecord(set.id, set);
 
@@ -94,6 +97,7 @@ export function createLibraryStorage(services: Pick<Services, "keyValueStore" | 
       fileStore.listFiles(THUMBNAIL_DIRECTORY),
     ]);
     const fileIds = parseScoreIds(fileNames, ".pdf");
+    const thumbnailIds = parseScoreIds(thumbnailNames, ".jpg");
     const recordIds = new Set([...scores.records.keys(), ...scores.unreadableRecords.map(({ id }) => id)]);
     const deletedIds = await findCommittedDeletions(recordIds);
     if (!hasLoaded) await fileStore.deleteDirectory(TEMPORARY_DIRECTORY).catch(ignoreFailure);
@@ -103,7 +107,7 @@ export function createLibraryStorage(services: Pick<Services, "keyValueStore" | 
       sets: await finishDeletions(deletedIds, sets.records),
       missingFileScoreIds: new Set([...scores.records.keys()].filter((id) => !fileIds.has(id))),
       recoverableScoreIds: [...fileIds].filter((id) => !recordIds.has(id) && !deletedIds.includes(id)),
-      thumbnailScoreIds: parseScoreIds(thumbnailNames, ".jpg"),
+      thumbnailRevisions: new Map([...thumbnailIds].map((id) => [id, getThumbnailRevision(id)])),
       unreadableRecords: [...scores.unreadableRecords, ...sets.unreadableRecords],
     };
   }
@@ -122,11 +126,15 @@ export function createLibraryStorage(services: Pick<Services, "keyValueStore" | 
       }
     },
     async replaceScoreFile(score, sourcePath) {
-      // In this order a kill leaves the file missing, and never present with another file's page count.
+      // In this order a kill leaves the file missing or unreadable, so the user is offered the replacement again.
       await saveScore(score);
       await fileStore.moveFile(sourcePath, score.fileUri);
     },
-    saveThumbnail: (scoreId, sourcePath) => fileStore.moveFile(sourcePath, getThumbnailPath(scoreId)),
+    async saveThumbnail(scoreId, sourcePath) {
+      await fileStore.moveFile(sourcePath, getThumbnailPath(scoreId));
+      thumbnailWriteCounts.set(scoreId, getThumbnailRevision(scoreId) + 1);
+      return getThumbnailRevision(scoreId);
+    },
     async commitDeletion(scoreId) {
       // The marker tells a half-deleted score from a PDF whose record has vanished.
       await fileStore.writeText(getDeletionMarkerPath(scoreId), "");

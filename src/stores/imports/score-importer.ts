@@ -1,12 +1,13 @@
 import { getScorePath, getTemporaryPath } from "@/core/library/file-layout";
 import { createTitleFromFileName } from "@/core/library/file-names";
 import type { ImportFailureReason } from "@/core/library/import-checks";
-import { RECOVERED_SCORE_TITLE, type Score, type ScoreFileProperties } from "@/core/library/score";
+import { findScoreByHash, RECOVERED_SCORE_TITLE, type Score, type ScoreFileProperties } from "@/core/library/score";
 import type { PdfInspector } from "@/services/library/pdf-inspector";
 import { stagePdf } from "@/services/library/pdf-staging";
 import type { Services } from "@/services/services";
 import type { ExternalFile } from "@/services/storage/file-exchange";
 
+import type { CommitStatus } from "../library/score-file-actions";
 import type { LibraryStore } from "../library-store";
 
 export type ImportOutcome =
@@ -21,6 +22,8 @@ export interface ScoreImporter {
   replaceFile(scoreId: string, file: ExternalFile): Promise<ImportOutcome>;
   /** Keeps the PDF whatever the outcome. */
   recoverScore(scoreId: string): Promise<ImportOutcome>;
+  /** Keeps the current thumbnail unless the outcome is `imported`. */
+  refreshThumbnail(scoreId: string): Promise<ImportOutcome>;
 }
 
 interface ScoreImporterDependencies {
@@ -64,13 +67,14 @@ export function createScoreImporter(dependencies: ScoreImporterDependencies): Sc
 
   async function validateAndCommit(
     { scoreId, path, contentHash }: PdfCandidate,
-    commit: (properties: ScoreFileProperties) => Promise<void>,
+    commit: (properties: ScoreFileProperties) => Promise<CommitStatus>,
   ): Promise<ImportOutcome> {
     const inspection = isCancelled() ? null : await inspector.inspectPdf(path);
     if (isCancelled()) return { status: "cancelled" };
     if (inspection === null) return { status: "failed", reason: "unopenable" };
     const { document, thumbnailUri } = inspection;
-    await commit({ pageCount: document.pageCount, pageAspectRatio: document.aspectRatio, contentHash });
+    const status = await commit({ pageCount: document.pageCount, pageAspectRatio: document.aspectRatio, contentHash });
+    if (status === "duplicate") return { status };
     // A score without a thumbnail shows a placeholder.
     if (thumbnailUri !== null) await saveThumbnail(scoreId, thumbnailUri).catch(() => {});
     return { status: "imported", scoreId };
@@ -95,10 +99,6 @@ export function createScoreImporter(dependencies: ScoreImporterDependencies): Sc
     }
   }
 
-  function findScoreByHash(contentHash: string): Score | undefined {
-    return [...library.getState().scores.values()].find((score) => score.contentHash === contentHash);
-  }
-
   function commitReplacement(candidate: PdfCandidate): Promise<ImportOutcome> {
     return validateAndCommit(candidate, (properties) =>
       library.getState().replaceScoreFile(candidate.scoreId, properties, candidate.path),
@@ -108,25 +108,38 @@ export function createScoreImporter(dependencies: ScoreImporterDependencies): Sc
   return {
     importFile: (file, confirmDuplicate) =>
       withStagedFile(random.createId(), file, async (candidate) => {
-        const existingScore = findScoreByHash(candidate.contentHash);
+        const existingScore = findScoreByHash(library.getState().scores, candidate.contentHash);
         if (existingScore !== undefined) {
           const isMissingFile = library.getState().missingFileScoreIds.has(existingScore.id);
           if (isMissingFile) return commitReplacement({ ...candidate, scoreId: existingScore.id });
           if (!(await confirmDuplicate(existingScore))) return { status: "duplicate" };
         }
         const fields = { id: candidate.scoreId, title: createTitleFromFileName(file.name) };
+        const allowsDuplicate = existingScore !== undefined;
         return validateAndCommit(candidate, (properties) =>
-          library.getState().addScore({ ...fields, ...properties }, candidate.path),
+          library.getState().addScore({ ...fields, ...properties }, candidate.path, { allowsDuplicate }),
         );
       }),
     replaceFile: (scoreId, file) => withStagedFile(scoreId, file, commitReplacement),
     async recoverScore(scoreId) {
+      if (isCancelled()) return { status: "cancelled" };
       const path = getScorePath(scoreId);
       try {
         const candidate = { scoreId, path, contentHash: await fileStore.computeHash(path) };
         return await validateAndCommit(candidate, (properties) =>
           library.getState().addRecoveredScore({ id: scoreId, title: RECOVERED_SCORE_TITLE, ...properties }),
         );
+      } catch {
+        return STORAGE_FAILURE;
+      }
+    },
+    async refreshThumbnail(scoreId) {
+      const inspection = await inspector.inspectPdf(getScorePath(scoreId));
+      if (isCancelled()) return { status: "cancelled" };
+      if (!inspection?.thumbnailUri) return { status: "failed", reason: "unopenable" };
+      try {
+        await saveThumbnail(scoreId, inspection.thumbnailUri);
+        return { status: "imported", scoreId };
       } catch {
         return STORAGE_FAILURE;
       }

@@ -11,7 +11,7 @@ export interface LibraryContext {
   getContents(): LibraryContents;
   setContents(changes: Partial<LibraryContents>): void;
   /** Runs `change` on the loaded library, after all earlier changes. Rejects if the load or `change` does. */
-  runChange(change: () => Promise<void>): Promise<void>;
+  runChange<Result>(change: () => Promise<Result>): Promise<Result>;
   /** Like `runChange`, but shows a failure to the user and resolves to whether `change` succeeded. */
   tryChange(failureMessage: string, change: () => Promise<void>): Promise<boolean>;
 }

@@ -1,18 +1,21 @@
-import { createScore, type Score, type ScoreFileProperties } from "@/core/library/score";
+import { createScore, findScoreByHash, type Score, type ScoreFileProperties } from "@/core/library/score";
 
 import { getCurrentIsoTime, type LibraryContext } from "./library-context";
 
 type NewScoreFields = Pick<Score, "id" | "title"> & ScoreFileProperties;
 
+/** A restore can add a score while its PDF is being validated. The commit then writes nothing and gives `duplicate`. */
+export type CommitStatus = "imported" | "duplicate";
+
 /** For the import store, which has validated the PDF and reports a rejection to the user. */
 export interface ScoreFileActions {
   /** Moves the PDF at `sourcePath` into the library as a new score. */
-  addScore(fields: NewScoreFields, sourcePath: string): Promise<void>;
+  addScore(fields: NewScoreFields, sourcePath: string, options: { allowsDuplicate: boolean }): Promise<CommitStatus>;
   /** Gives a record to one of `recoverableScoreIds`. */
-  addRecoveredScore(fields: NewScoreFields): Promise<void>;
-  /** Gives the PDF at `sourcePath` to one of `missingFileScoreIds`, which keeps its details, sets and markings. */
-  replaceScoreFile(scoreId: string, properties: ScoreFileProperties, sourcePath: string): Promise<void>;
-  /** Moves the image at `sourcePath` into the library. */
+  addRecoveredScore(fields: NewScoreFields): Promise<CommitStatus>;
+  /** Gives the PDF at `sourcePath` to a score whose file is missing or unreadable. Its other data stays. */
+  replaceScoreFile(scoreId: string, properties: ScoreFileProperties, sourcePath: string): Promise<CommitStatus>;
+  /** Moves the image at `sourcePath` into the library, over the score's current thumbnail. */
   saveThumbnail(scoreId: string, sourcePath: string): Promise<void>;
 }
 
@@ -29,22 +32,24 @@ export function createScoreFileActions(context: LibraryContext): ScoreFileAction
   }
 
   return {
-    addScore: (fields, sourcePath) =>
+    addScore: (fields, sourcePath, { allowsDuplicate }) =>
       runChange(async () => {
+        if (!allowsDuplicate && findScoreByHash(getContents().scores, fields.contentHash)) return "duplicate";
         const score = createScore({ ...fields, importedAt: getCurrentIsoTime(context) });
         await storage.addScore(score, sourcePath);
         publishScore(score);
+        return "imported";
       }),
     addRecoveredScore: (fields) =>
       runChange(async () => {
-        // A restore can bring the original record back while the PDF is being validated.
-        if (!getContents().recoverableScoreIds.includes(fields.id)) return;
+        if (!getContents().recoverableScoreIds.includes(fields.id)) return "duplicate";
         const score = createScore({ ...fields, importedAt: getCurrentIsoTime(context) });
         await storage.saveScore(score);
         publishScore(score);
+        return "imported";
       }),
     replaceScoreFile: (scoreId, properties, sourcePath) =>
-      runChange(async () => {
+      runChange<CommitStatus>(async () => {
         const score = getContents().scores.get(scoreId);
         if (score === undefined) throw new Error(`File replacement for unknown score "${scoreId}"`);
         const updatedScore =
@@ -53,11 +58,14 @@ export function createScoreFileActions(context: LibraryContext): ScoreFileAction
             : { ...score, ...properties, lastPage: Math.min(score.lastPage, properties.pageCount) };
         await storage.replaceScoreFile(updatedScore, sourcePath);
         publishScore(updatedScore);
+        return "imported";
       }),
     saveThumbnail: (scoreId, sourcePath) =>
       runChange(async () => {
-        await storage.saveThumbnail(scoreId, sourcePath);
-        setContents({ thumbnailScoreIds: new Set(getContents().thumbnailScoreIds).add(scoreId) });
+        const { scores, thumbnailRevisions } = getContents();
+        if (!scores.has(scoreId)) throw new Error(`Thumbnail for unknown score "${scoreId}"`);
+        const revision = await storage.saveThumbnail(scoreId, sourcePath);
+        setContents({ thumbnailRevisions: new Map(thumbnailRevisions).set(scoreId, revision) });
       }),
   };
 }

@@ -5,11 +5,13 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip } from "@/components/Chip";
 import { type CategoryField, suggestCategoryNames } from "@/core/library/categories";
 import { SPACING } from "@/theme/metrics";
+import { useWindowLayout } from "@/theme/useWindowLayout";
 
 import { type ScoreFormControl, ScoreTextField } from "./ScoreTextField";
 import { useCategories } from "../scores/useCategories";
 
 const MAX_SUGGESTION_COUNT = 8;
+const MIN_FIELD_WIDTH = 120;
 
 interface CategoryFieldsProps {
   control: ScoreFormControl;
@@ -19,6 +21,8 @@ interface CategoryFieldsProps {
 /** Genre and instrument, over the library's existing values for whichever had the focus last. */
 export function CategoryFields({ control, onSuggestion }: CategoryFieldsProps): ReactElement {
   const [activeField, setActiveField] = useState<CategoryField | null>(null);
+  // With large text the fields wrap onto a line each.
+  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useWindowLayout().fontScale };
   return (
     <View style={styles.container}>
       <View style={styles.fields}>
@@ -26,14 +30,14 @@ export function CategoryFields({ control, onSuggestion }: CategoryFieldsProps): 
           control={control}
           name="genre"
           label="Genre"
-          containerStyle={styles.field}
+          containerStyle={fieldStyle}
           onFocus={() => setActiveField("genre")}
         />
         <ScoreTextField
           control={control}
           name="instrument"
           label="Instrument"
-          containerStyle={styles.field}
+          containerStyle={fieldStyle}
           onFocus={() => setActiveField("instrument")}
         />
       </View>
@@ -61,8 +65,7 @@ function Suggestions({ control, field, onSuggestion }: CategoryFieldsProps & { f
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xxs },
-  fields: { flexDirection: "row", gap: SPACING.sm },
-  field: { flex: 1 },
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   suggestions: { flexGrow: 1, gap: SPACING.xs },
   trailingSuggestions: { justifyContent: "flex-end" },
 });

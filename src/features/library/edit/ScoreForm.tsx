@@ -6,7 +6,6 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { useUnsavedChanges } from "@/components/sheet-context";
-import { Text } from "@/components/Text";
 import { createScoreFormInput, type ScoreFormOutput, scoreFormSchema } from "@/core/library/library-forms";
 import type { Score } from "@/core/library/score";
 import { useStores } from "@/stores/store-hooks";
@@ -55,12 +54,6 @@ export function ScoreForm({ score, onFinish }: ScoreFormProps): ReactElement {
         name="presetId"
         render={({ field }) => <PresetField presetId={field.value} onChange={field.onChange} />}
       />
-      {/* On a small screen the invalid field has scrolled out of sight. */}
-      {Object.keys(formState.errors).length > 0 && (
-        <Text variant="caption" color="error">
-          Not saved yet. Check the marked field above.
-        </Text>
-      )}
       <View style={styles.actions}>
         <Button label="Delete" variant="destructive" icon={Trash2} onPress={() => setConfirmingDeletion(true)} />
         <Button

@@ -14,16 +14,19 @@ interface ScoreTextFieldProps extends TextFieldProps {
 
 export function ScoreTextField({ control, name, ...props }: ScoreTextFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange } = field;
   return (
     <TextField
       {...props}
-      value={field.value}
+      // The form focuses the first invalid field, which scrolls it into view.
+      ref={ref}
+      value={value}
       errorMessage={fieldState.error?.message}
       autoCapitalize="words"
       // Autocorrection rewrites the names of composers and works.
       autoCorrect={false}
       returnKeyType="done"
-      onChangeText={field.onChange}
+      onChangeText={onChange}
     />
   );
 }

@@ -1,27 +1,28 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Overlay } from "@/components/Overlay";
 import { useOverlayRegistration } from "@/components/OverlayProvider";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Text } from "@/components/Text";
+import { useDialogStyles } from "@/components/useDialogStyles";
 import type { ImportProgress } from "@/stores/import-store";
 import { useImportStore, useStores } from "@/stores/store-hooks";
-import { RADII, SPACING } from "@/theme/metrics";
-import { createThemedStyles } from "@/theme/theme-context";
+import { SPACING } from "@/theme/metrics";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
 import { InspectionViews } from "./InspectionViews";
 
 function formatProgressTitle({ kind, completedCount, totalCount }: ImportProgress): string {
+  if (kind === "thumbnail") return "Refreshing thumbnail";
   const verb = kind === "recovery" ? "Recovering" : "Importing";
   return totalCount === 1 ? `${verb} PDF` : `${verb} ${completedCount + 1} of ${totalCount}`;
 }
 
 /** Stays mounted while it is closed, because its page views must outlive the import. */
 export function ImportProgressDialog(): ReactElement {
-  const styles = useStyles();
+  const dialogStyles = useDialogStyles();
   const { isLow } = useWindowLayout();
   const { cancelImport } = useStores().imports.getState();
   const progress = useImportStore((state) => (state.prompt === null ? state.progress : null));
@@ -35,9 +36,9 @@ export function ImportProgressDialog(): ReactElement {
         aria-modal={isTopmost}
         aria-hidden={!isTopmost}
         collapsable={false}
-        style={[styles.overlay, !isOpen && styles.closedOverlay]}
+        style={[dialogStyles.overlay, !isOpen && styles.closedOverlay]}
       >
-        <View collapsable={false} style={[styles.dialog, isLow && styles.lowDialog]}>
+        <View collapsable={false} style={[dialogStyles.card, styles.dialog, isLow && styles.lowDialog]}>
           <InspectionViews />
           {isOpen && (
             <View style={[styles.status, isLow && styles.lowStatus]}>
@@ -68,28 +69,10 @@ export function ImportProgressDialog(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  overlay: {
-    position: "absolute",
-    inset: 0,
-    alignItems: "center",
-    justifyContent: "center",
-    padding: SPACING.lg,
-    backgroundColor: colors.scrim,
-  },
+const styles = StyleSheet.create({
   closedOverlay: { opacity: 0, pointerEvents: "none" },
-  dialog: {
-    width: "100%",
-    maxWidth: 340,
-    alignItems: "center",
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    borderRadius: RADII.sheet,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.backgroundOverlay,
-  },
+  dialog: { alignItems: "center", gap: SPACING.md, padding: SPACING.lg },
   lowDialog: { maxWidth: 480, flexDirection: "row", gap: SPACING.lg },
   status: { alignSelf: "stretch", justifyContent: "center", gap: SPACING.md },
   lowStatus: { flex: 1 },
-}));
+});

@@ -1,4 +1,5 @@
 import FileUp from "lucide-react-native/icons/file-up";
+import ImageIcon from "lucide-react-native/icons/image";
 import ListPlus from "lucide-react-native/icons/list-plus";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
@@ -72,6 +73,14 @@ export function ScoreMenu({ scoreId, children, onClose }: ScoreMenuProps): React
               title="Share PDF"
               trailing={null}
               onPress={() => closeAndRun(() => library.getState().shareScore(score))}
+            />
+          )}
+          {score && !isFileMissing && (
+            <Row
+              icon={ImageIcon}
+              title="Refresh thumbnail"
+              trailing={null}
+              onPress={() => closeAndRun(() => imports.getState().refreshThumbnail(score))}
             />
           )}
           <Row

@@ -19,7 +19,7 @@ interface ScoreThumbnailProps {
 export function ScoreThumbnail({ scoreId, width, iconSize = 20 }: ScoreThumbnailProps): ReactElement {
   const styles = useStyles();
   const { fileStore } = useServices();
-  const hasThumbnail = useLibraryStore((state) => state.thumbnailScoreIds.has(scoreId));
+  const revision = useLibraryStore((state) => state.thumbnailRevisions.get(scoreId));
   const isFileMissing = useLibraryStore((state) => state.missingFileScoreIds.has(scoreId));
   return (
     <View aria-hidden style={[styles.page, isFileMissing && styles.missingPage, { width }]}>
@@ -28,12 +28,13 @@ export function ScoreThumbnail({ scoreId, width, iconSize = 20 }: ScoreThumbnail
         size={iconSize}
         color={isFileMissing ? "warning" : "foregroundLow"}
       />
-      {hasThumbnail && !isFileMissing && (
+      {revision !== undefined && !isFileMissing && (
         // The key keeps a recycled row from showing its previous score's page.
         <Image
           key={scoreId}
           testID="score-thumbnail"
-          source={{ uri: fileStore.getUri(getThumbnailPath(scoreId)) }}
+          // The fragment is part of the image cache key, and not of the file path.
+          source={{ uri: `${fileStore.getUri(getThumbnailPath(scoreId))}#${revision}` }}
           style={StyleSheet.absoluteFill}
         />
       )}
