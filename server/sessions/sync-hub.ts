@@ -52,8 +52,9 @@ export class SyncHub {
       connection.close();
       return;
     }
-    const message = text === null ? null : parseClientMessage(text);
-    if (message === null) connection.sendError("invalid-message", "The frame is not a valid client message");
+    if (text === null) return connection.sendError("invalid-message", "Expected a text frame");
+    const { message, problem } = parseClientMessage(text);
+    if (message === null) connection.sendError("invalid-message", problem);
     else if (message.type === "ping") connection.sendMessage({ type: "pong", id: message.id, serverTime: timeMs });
     else this.handleCommand(connection, message);
   }

@@ -42,6 +42,14 @@ describe("joining", () => {
     expect(Math.abs(memberDownbeatMs - getDownbeatTimesMs(leader, startTimeMs)[0])).toBeLessThan(MAX_ERROR_MS);
   });
 
+  test.each(["a", "b", "c"])("a late joiner on a congested network starts within 10 ms (seed %s)", async (seed) => {
+    await ensemble.playUntilBarLine(leader, 0);
+
+    const { maxErrorMs } = await ensemble.measureJoin(leader, { seed, profileName: "congested" }, 4000);
+
+    expect(maxErrorMs).toBeLessThan(MAX_ERROR_MS);
+  });
+
   test.each([
     ["change", (metronome) => metronome.updateSettings({ bpm: 90 })],
     ["stop", (metronome) => metronome.stopPlayback()],

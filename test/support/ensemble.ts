@@ -17,6 +17,11 @@ const BAR_DURATION_MS = 2000;
 /** Longer than connecting and the first estimate take on any network profile. */
 const CONNECT_TIME_MS = 2000;
 
+export interface JoinResult {
+  firstClickDelayMs: number;
+  maxErrorMs: number;
+}
+
 /** Simulated devices and their server on one virtual clock, without screens. */
 export interface Ensemble {
   clock: VirtualClock;
@@ -26,6 +31,8 @@ export interface Ensemble {
   /** Plays on for `durationMs`, and returns how far each click was from the other device's. */
   measureErrorsMs(first: SyncDevice, second: SyncDevice, durationMs: number): Promise<number[]>;
   measureMaxErrorMs(first: SyncDevice, second: SyncDevice, durationMs: number): Promise<number>;
+  /** Joins a running click, and compares the clicks from the member's first one until `durationMs` after the join. */
+  measureJoin(leader: SyncDevice, options: SyncDeviceOptions, durationMs: number): Promise<JoinResult>;
   /** Starts the click, and advances to `leadTimeMs` before the eighth bar line, whose time it returns. */
   playUntilBarLine(leader: SyncDevice, leadTimeMs: number): Promise<number>;
 }
@@ -90,6 +97,20 @@ export function createEnsemble(): Ensemble {
     },
     async measureMaxErrorMs(first, second, durationMs) {
       return Math.max(...(await ensemble.measureErrorsMs(first, second, durationMs)));
+    },
+    async measureJoin(leader, options, durationMs) {
+      const joinTimeMs = clock.getMonotonicTimeMs();
+      const member = await ensemble.addMember(options);
+      await clock.advanceTime(durationMs);
+      const memberTimesMs = getClickTimesMs(member);
+      const [firstTimeMs = Infinity] = memberTimesMs;
+      const errorsMs = getAlignmentErrorsMs(
+        getClickTimesMs(leader),
+        memberTimesMs,
+        firstTimeMs,
+        joinTimeMs + durationMs,
+      );
+      return { firstClickDelayMs: firstTimeMs - joinTimeMs, maxErrorMs: Math.max(...errorsMs) };
     },
     async playUntilBarLine(leader, leadTimeMs) {
       getMetronome(leader).startPlayback();

@@ -3,7 +3,7 @@ import { getMedian } from "@/core/shared/median";
 import { fitOffsetLine, MAX_DRIFT, type OffsetBounds, type OffsetLine } from "./offset-fit";
 
 /** The first estimate is the median of this many round trips. */
-export const INITIAL_ROUND_TRIP_COUNT = 8;
+const INITIAL_ROUND_TRIP_COUNT = 8;
 /** Long enough to resolve the drift, short enough to follow it as the phone warms up. */
 const WINDOW_MS = 5 * 60_000;
 /** Allows for clocks that are rounded to whole milliseconds. */

@@ -77,20 +77,24 @@ export type StateMessage = z.infer<typeof stateMessageSchema>;
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 export type ServerMessage = z.infer<typeof serverMessageSchema>;
 
-function parseMessage<Message>(schema: z.ZodType<Message>, text: string): Message | null {
+/** The message without its unknown fields, or the reason why the frame is invalid. */
+type ParseResult<Message> = { message: Message; problem?: undefined } | { message: null; problem: string };
+
+function parseMessage<Message>(schema: z.ZodType<Message>, text: string): ParseResult<Message> {
   try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return null;
+    return { message: schema.parse(JSON.parse(text)) };
+  } catch (error) {
+    const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
+    const problem = issue ? `${issue.path.join(".") || "message"}: ${issue.message}` : "The frame is not valid JSON";
+    return { message: null, problem };
   }
 }
 
-/** Returns the message without its unknown fields, or `null` if `text` is not a valid one. */
-export function parseClientMessage(text: string): ClientMessage | null {
+export function parseClientMessage(text: string): ParseResult<ClientMessage> {
   return parseMessage(clientMessageSchema, text);
 }
 
-/** Returns the message without its unknown fields, or `null` if `text` is not a valid one. */
+/** Returns `null` for an invalid frame, which can be a message of a newer server. */
 export function parseServerMessage(text: string): ServerMessage | null {
-  return parseMessage(serverMessageSchema, text);
+  return parseMessage(serverMessageSchema, text).message;
 }

@@ -1,4 +1,3 @@
-import { INITIAL_ROUND_TRIP_COUNT } from "@/core/sync/clock-estimator";
 import {
   type ClientMessage,
   DROP_TIMEOUT_MS,
@@ -11,6 +10,8 @@ import type { SharedClock } from "@/core/sync/shared-clock";
 import type { Services } from "../services";
 
 const CONNECT_TIMEOUT_MS = 8000;
+/** The median of the first 8 can be 40 ms off on a congested network, and a late joiner's first click would be too. */
+const READY_ROUND_TRIP_COUNT = 20;
 
 export type SessionRequest = Extract<ClientMessage, { type: "host" | "join" | "resume" }>;
 export type SessionMessage = Extract<ServerMessage, { type: "state" | "members" | "ended" | "error" }>;
@@ -24,7 +25,7 @@ interface SyncConnectionOptions {
   services: Pick<Services, "socketFactory" | "clock">;
   sharedClock: SharedClock;
   request: SessionRequest;
-  /** The server has accepted `request`, and `sharedClock` has its first estimate. */
+  /** The server has accepted `request`, and `sharedClock` has an estimate that is accurate enough to play by. */
   onReady(credentials: SessionCredentials): void;
   /** States and member counts wait for `onReady`, because a `startAt` means nothing without the offset. */
   onMessage(message: SessionMessage): void;
@@ -60,7 +61,7 @@ export function openSyncConnection(options: SyncConnectionOptions): SyncConnecti
   });
 
   function isReady(): boolean {
-    return roundTripCount >= INITIAL_ROUND_TRIP_COUNT;
+    return roundTripCount >= READY_ROUND_TRIP_COUNT;
   }
 
   function sendMessage(message: ClientMessage): void {
@@ -86,7 +87,7 @@ export function openSyncConnection(options: SyncConnectionOptions): SyncConnecti
     sharedClock.addRoundTrip({ sendTimeMs, serverTimeMs, receiveTimeMs: lastFrameTimeMs });
     roundTripCount += 1;
     if (!isReady()) sendPing();
-    if (roundTripCount !== INITIAL_ROUND_TRIP_COUNT) return;
+    if (roundTripCount !== READY_ROUND_TRIP_COUNT) return;
     onReady(credentials);
     for (const message of bufferedMessages.splice(0)) onMessage(message);
   }
