@@ -1,5 +1,5 @@
 import type { ExpoConfig } from "expo/config";
-import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from "expo/config-plugins";
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withAndroidStyles } from "expo/config-plugins";
 
 import { version } from "./package.json";
 
@@ -18,6 +18,18 @@ const withPedalConfigChange: ConfigPlugin = (baseConfig) =>
     const { $: attributes } = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults);
     const configChanges = new Set(attributes["android:configChanges"]?.split("|")).add("navigation");
     attributes["android:configChanges"] = [...configChanges].join("|");
+    return modConfig;
+  });
+
+/** expo-key-event listens through a focused view that fills the window, which Android would tint at a pedal press. */
+const withoutFocusHighlight: ConfigPlugin = (baseConfig) =>
+  withAndroidStyles(baseConfig, (modConfig) => {
+    modConfig.modResults = AndroidConfig.Styles.assignStylesValue(modConfig.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: "android:defaultFocusHighlightEnabled",
+      value: "false",
+    });
     return modConfig;
   });
 
@@ -98,4 +110,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withPedalConfigChange(config);
+export default withPedalConfigChange(withoutFocusHighlight(config));

@@ -19,7 +19,10 @@ export function RootLayout(): ReactElement {
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
           <Stack.Screen name="(tabs)" />
           {/* ReaderHost draws this route, above the navigator. */}
-          <Stack.Screen name="reader/[scoreId]" options={{ animation: "none", gestureEnabled: false }} />
+          <Stack.Screen
+            name="reader/[scoreId]"
+            options={{ animation: "none", gestureEnabled: false, autoHideHomeIndicator: true }}
+          />
         </Stack>
         <ReaderHost />
         <ImportHost />
