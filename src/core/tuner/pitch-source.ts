@@ -54,7 +54,11 @@ export function createPitchSource(sampleRateHz: number, inputs: PitchSourceInput
     detector.addHop(hop);
     const level = measureLevel(hop);
     const gate = getClickGateState(inputs.getClickTimesMs, timeMs, level.isSustained);
-    if (level.isOnset && gate === "open") tracker.reset();
+    // A click is not a new note.
+    if (gate === "open") {
+      detector.followNewestNote(tracker.getHeldFrequencyHz());
+      if (level.isOnset) tracker.reset();
+    }
 
     const isReadable = gate !== "closed" && hasResidual && !level.isSilent;
     const minConfidence = gate === "open" ? MIN_CONFIDENCE : MIN_CONFIDENCE_NEAR_CLICK;

@@ -22,6 +22,8 @@ export interface AnalysisFormat {
   decimationFactor: number;
   hopLength: number;
   windowLength: number;
+  /** The window, and before it room for the longest lag. */
+  bufferLength: number;
   minPeriod: number;
   maxPeriod: number;
 }
@@ -41,6 +43,7 @@ export function createAnalysisFormat(inputRateHz: number): AnalysisFormat {
     decimationFactor,
     hopLength,
     windowLength: WINDOW_HOP_COUNT * hopLength,
+    bufferLength: 2 * WINDOW_HOP_COUNT * hopLength,
     minPeriod: sampleRateHz / MAX_FREQUENCY_HZ,
     maxPeriod: sampleRateHz / MIN_FREQUENCY_HZ,
   };

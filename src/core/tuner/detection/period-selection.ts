@@ -18,6 +18,10 @@ const HELD_NOTE_TOLERANCE: Tolerance = { factor: 2, margin: 0.08 };
 /** The odd harmonics often die first. Only their complete absence means that the note has changed. */
 const ABOVE_HELD_NOTE_TOLERANCE: Tolerance = { factor: 1.1, margin: 0.005 };
 
+export function isSamePeriod(period: number, otherPeriod: number): boolean {
+  return Math.abs(period / otherPeriod - 1) < SAME_PERIOD_RATIO;
+}
+
 function isWithinTolerance(candidate: PeriodCandidate, other: PeriodCandidate, tolerance: Tolerance): boolean {
   return candidate.aperiodicity <= other.aperiodicity * tolerance.factor + tolerance.margin;
 }
@@ -38,10 +42,7 @@ export function selectPeriod(
   best: PeriodCandidate,
   heldPeriod: number | null,
 ): number {
-  const held =
-    heldPeriod === null
-      ? undefined
-      : candidates.find(({ period }) => Math.abs(period / heldPeriod - 1) < SAME_PERIOD_RATIO);
+  const held = heldPeriod === null ? undefined : candidates.find(({ period }) => isSamePeriod(period, heldPeriod));
 
   function isAcceptable(candidate: PeriodCandidate): boolean {
     if (candidate === held) return isWithinTolerance(candidate, best, HELD_NOTE_TOLERANCE);
