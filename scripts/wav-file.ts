@@ -17,6 +17,9 @@ export function encodeWav(samples: Float32Array, sampleRate: number): Uint8Array
 /** Reads a mono 16-bit PCM file. */
 export function decodeWav(bytes: Uint8Array): { samples: Float32Array; sampleRate: number } {
   const file = new WaveFile(bytes);
-  const { sampleRate } = file.fmt as { sampleRate: number };
+  const { sampleRate, numChannels } = file.fmt as { sampleRate: number; numChannels: number };
+  if (numChannels !== 1 || file.bitDepth !== "16") {
+    throw new Error(`Expected mono 16-bit PCM, got numChannels=${numChannels} and bitDepth=${file.bitDepth}`);
+  }
   return { samples: Float32Array.from(file.getSamples(), (sample) => sample / FULL_SCALE), sampleRate };
 }
