@@ -49,6 +49,14 @@ describe("visibility", () => {
     expect(tuner.microphone.listener).toBeNull();
   });
 
+  test("closing while the audio session starts never opens the microphone", async () => {
+    const startSpy = jest.spyOn(tuner.microphone, "start");
+    const closeTuner = tuner.getState().openTuner();
+    jest.spyOn(tuner.services.audioDevice, "activateSession").mockImplementationOnce(async () => closeTuner());
+    await tuner.advanceTime(500);
+    expect(startSpy).not.toHaveBeenCalled();
+  });
+
   test("the microphone is off in the background, and on again afterwards", async () => {
     await tuner.openTuner();
     await setInForeground(false);
@@ -110,6 +118,13 @@ describe("audio session", () => {
     await tuner.advanceTime(100);
     expect(tuner.services.audioDevice.category).toMatchObject({ isRecording: false });
     expect(tuner.stores.metronome.getState().running).toBe(true);
+  });
+
+  test("opening the tuner during a call gives the busy status", async () => {
+    jest.spyOn(tuner.services.audioDevice, "activateSession").mockRejectedValue(new Error("Insufficient priority"));
+    tuner.microphone.isUnavailable = true;
+    await tuner.openTuner();
+    expect(tuner.getState().status).toBe("busy");
   });
 
   test("opening the tuner plays no click", async () => {

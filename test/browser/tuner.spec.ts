@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { getChromiumOptions } from "@dev/chromium";
+import { pressButtons, waitForText } from "@dev/page-actions";
 import { createTone, renderSignal } from "@dev/tone-signal";
 
 import { encodeWav } from "../../scripts/wav-file";
@@ -30,9 +31,9 @@ test.afterAll(() => rmSync(WAV_PATH));
 
 test("a string is tuned from the browser's microphone", async ({ page }) => {
   await page.goto("/tuner");
-  await page.getByRole("button", { name: /^Instrument/ }).click();
+  await pressButtons(page, /^Instrument/);
   await page.getByRole("radio", { name: /^Guitar · Standard/ }).click();
-  await page.getByText("108.0 Hz").waitFor();
+  await waitForText(page, "108.0 Hz");
   await expect(page.getByText("Tune up")).toBeVisible();
   await page.getByRole("button", { name: "A 2 string, sounding, tuned" }).waitFor();
   await expect(page.getByRole("img", { name: "A 2", exact: true })).toBeVisible();

@@ -1,33 +1,26 @@
 import type { Page } from "@playwright/test";
 
+import { pressButtons, waitForText } from "../../page-actions";
 import type { Scene } from "../scene";
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).last().click();
-}
 
 async function selectOption(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole("radio", { name, exact: true }).click();
 }
 
-function waitForText(page: Page, text: string): Promise<void> {
-  return page.getByText(text).first().waitFor();
-}
-
 async function selectInstrument(page: Page, name: RegExp): Promise<void> {
-  await pressButton(page, /^Instrument/);
+  await pressButtons(page, /^Instrument/);
   await selectOption(page, name);
-}
-
-async function openNewTuning(page: Page): Promise<void> {
-  await pressButton(page, /^Instrument/);
-  await pressButton(page, "New tuning");
 }
 
 export const scenes: Scene[] = [
   { name: "tuner-before-permission", path: "/tuner?microphone=dismissed" },
   { name: "tuner-denied", path: "/tuner?microphone=denied" },
   { name: "tuner-failed", path: "/tuner?microphone=failed" },
+  {
+    name: "tuner-busy",
+    path: "/tuner?microphone=failed&audio=failed",
+    prepare: (page) => waitForText(page, "is busy"),
+  },
   { name: "tuner-too-quiet", path: "/tuner?tone=0", prepare: (page) => waitForText(page, "Too quiet") },
   { name: "tuner-in-tune", path: "/tuner?tone=440.3&vibrato=8", prepare: (page) => waitForText(page, "In tune") },
   {
@@ -43,7 +36,7 @@ export const scenes: Scene[] = [
     path: "/tuner?tone=93",
     async prepare(page) {
       await selectInstrument(page, /^Guitar · 7-string/);
-      await pressButton(page, /^A 2 string/);
+      await pressButtons(page, /^A 2 string/);
     },
   },
   {
@@ -51,9 +44,9 @@ export const scenes: Scene[] = [
     path: "/tuner?tone=469&vibrato=10",
     async prepare(page) {
       await selectInstrument(page, /^B♭ instrument/);
-      await pressButton(page, "Drone");
+      await pressButtons(page, "Drone");
       await selectOption(page, "C");
-      await pressButton(page, "Close");
+      await pressButtons(page, "Close");
     },
   },
   {
@@ -61,63 +54,58 @@ export const scenes: Scene[] = [
     path: "/tuner?tone=207",
     async prepare(page) {
       await selectInstrument(page, /^Guitar · Half step down/);
-      await pressButton(page, "Tuner options");
+      await pressButtons(page, "Tuner options");
       await selectOption(page, /^Solfège/);
-      await pressButton(page, "Close");
+      await pressButtons(page, "Close");
     },
   },
   {
     name: "tuner-paused-for-click",
     path: "/?tone=440",
     async prepare(page) {
-      await pressButton(page, /^Subdivision/);
+      await pressButtons(page, /^Subdivision/);
       await selectOption(page, /^Quintuplets/);
-      await pressButton(page, /BPM in/);
+      await pressButtons(page, /BPM in/);
       await page.getByRole("textbox", { name: /^Beats per minute/ }).fill("200");
-      await pressButton(page, "Set tempo");
-      await pressButton(page, "Play");
+      await pressButtons(page, "Set tempo", "Play");
       await page.getByRole("tab", { name: "Tuner" }).click();
       await selectInstrument(page, /^Cello/);
       await waitForText(page, "Paused for the click");
     },
   },
-  { name: "tuner-instrument-sheet", path: "/tuner?tone=0", prepare: (page) => pressButton(page, /^Instrument/) },
+  { name: "tuner-instrument-sheet", path: "/tuner?tone=0", prepare: (page) => pressButtons(page, /^Instrument/) },
   {
     name: "tuner-custom-tunings",
     path: "/tuner?tone=0",
     async prepare(page) {
-      await openNewTuning(page);
+      await pressButtons(page, /^Instrument/, "New tuning");
       await page.getByRole("textbox", { name: "Name" }).fill("Open D for slide, down a whole tone");
-      await pressButton(page, "Save");
-      await pressButton(page, /^Instrument/);
+      await pressButtons(page, "Save", /^Instrument/);
     },
   },
   {
     name: "tuner-panel-denied",
     path: "/reader/canon-in-d?samples=1&microphone=denied",
-    prepare: (page) => pressButton(page, "Tuner"),
+    prepare: (page) => pressButtons(page, "Tuner"),
   },
   {
     name: "tuner-panel-listening",
     path: "/reader/canon-in-d?samples=1&tone=0",
-    prepare: (page) => pressButton(page, "Tuner"),
+    prepare: (page) => pressButtons(page, "Tuner"),
   },
-  { name: "tuner-reference-pitch-sheet", path: "/tuner?tone=0", prepare: (page) => pressButton(page, /^A4 =/) },
-  { name: "tuner-options-sheet", path: "/tuner?tone=0", prepare: (page) => pressButton(page, "Tuner options") },
+  { name: "tuner-reference-pitch-sheet", path: "/tuner?tone=0", prepare: (page) => pressButtons(page, /^A4 =/) },
+  { name: "tuner-options-sheet", path: "/tuner?tone=0", prepare: (page) => pressButtons(page, "Tuner options") },
   {
     name: "tuner-drone-sheet",
     path: "/tuner?tone=0",
     async prepare(page) {
       await selectInstrument(page, /^Violin/);
-      await pressButton(page, "Drone");
+      await pressButtons(page, "Drone");
     },
   },
   {
     name: "tuner-new-tuning-sheet",
     path: "/tuner?tone=0",
-    async prepare(page) {
-      await openNewTuning(page);
-      await pressButton(page, "Save");
-    },
+    prepare: (page) => pressButtons(page, /^Instrument/, "New tuning", "Save"),
   },
 ];

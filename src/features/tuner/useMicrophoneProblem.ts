@@ -31,7 +31,7 @@ const PROBLEMS: Partial<Record<CaptureStatus, MicrophoneProblem>> = {
   busy: {
     icon: PhoneCall,
     title: "The microphone is busy",
-    description: "A call or another app is using the audio. The tuner carries on when that ends.",
+    description: "A call or another app is using the audio. Try again when that ends.",
     actionLabel: "Try again",
   },
   failed: {

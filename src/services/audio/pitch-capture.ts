@@ -69,12 +69,21 @@ export function createPitchCapture(options: PitchCaptureOptions): PitchCapture {
     if (isActive) await updatePermission();
     if (permission === "denied") return "denied";
     if (permission === "dismissed") return "needs-permission";
-    // Checked again, because the user may have left while the dialog was open.
+    // Checked after each wait, because the user may have left meanwhile.
     if (!isActive) return "off";
     lease ??= audioSession.acquireLease("tuner");
-    await lease.ready;
+    const isSessionReady = await lease.ready;
+    return isActive ? startRecording(isSessionReady) : "off";
+  }
+
+  async function startRecording(isSessionReady: boolean): Promise<CaptureStatus> {
     recording = createPitchRecording({ clock, inputs, onFrame, onFailure: handleFailure });
-    await microphone.start(recording);
+    try {
+      await microphone.start(recording);
+    } catch {
+      // During a call, the system refuses the audio session as well as the input.
+      return isSessionReady ? "failed" : "busy";
+    }
     audioSession.resetClockMapping();
     startTimeMs = clock.getMonotonicTimeMs();
     return "listening";
