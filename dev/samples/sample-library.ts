@@ -16,16 +16,51 @@ const PRESET = { ...DEFAULT_METRONOME_SETTINGS, id: "warm-up", name: "Warm-up", 
 
 /** Each id is also the name of the sample's PDF and thumbnail in this directory. */
 const SAMPLES: (Pick<Score, "id" | "title" | "pageCount"> & Partial<Score>)[] = [
-  { id: "etude", title: "Etude", pageCount: 3, composer: "Hanon", genre: "Studies", instrument: "Piano", presetId: PRESET.id },
-  { id: "canon-in-d", title: "Canon in D", pageCount: 11, composer: "Pachelbel", genre: "Baroque", instrument: "Violin", favourite: true },
-  { id: "cello-suite-prelude", title: "Suite No. 1 in G major", pageCount: 2, composer: "Bach", genre: "Baroque", instrument: "Cello", favourite: true },
+  {
+    id: "etude",
+    title: "Etude",
+    pageCount: 3,
+    composer: "Hanon",
+    genre: "Studies",
+    instrument: "Piano",
+    presetId: PRESET.id,
+  },
+  {
+    id: "canon-in-d",
+    title: "Canon in D",
+    pageCount: 11,
+    composer: "Pachelbel",
+    genre: "Baroque",
+    instrument: "Violin",
+    favourite: true,
+  },
+  {
+    id: "cello-suite-prelude",
+    title: "Suite No. 1 in G major",
+    pageCount: 2,
+    composer: "Bach",
+    genre: "Baroque",
+    instrument: "Cello",
+    favourite: true,
+  },
   { id: "prelude-in-c", title: "Prelude in C", pageCount: 2, composer: "Bach", genre: "Baroque", instrument: "Piano" },
   { id: "minuet-in-g", title: "Minuet in G", pageCount: 1, composer: "Petzold", genre: "Baroque", instrument: "Piano" },
-  { id: "greensleeves", title: "Greensleeves", pageCount: 1, composer: "Traditional", genre: "Folk", instrument: "Voice" },
+  {
+    id: "greensleeves",
+    title: "Greensleeves",
+    pageCount: 1,
+    composer: "Traditional",
+    genre: "Folk",
+    instrument: "Voice",
+  },
 ];
 
 const SETS = [
-  { id: "spring-recital", name: "Spring recital", scoreIds: ["prelude-in-c", "minuet-in-g", "cello-suite-prelude", "greensleeves", "canon-in-d"] },
+  {
+    id: "spring-recital",
+    name: "Spring recital",
+    scoreIds: ["prelude-in-c", "minuet-in-g", "cello-suite-prelude", "greensleeves", "canon-in-d"],
+  },
   { id: "lessons", name: "Lessons", scoreIds: ["etude", "minuet-in-g"] },
 ];
 
@@ -47,22 +82,22 @@ export async function seedSampleLibrary(services: Services): Promise<void> {
     await fileStore.copyFromUri(getAssetUri(`${sample.id}.pdf`), getScorePath(sample.id));
     await fileStore.copyFromUri(getAssetUri(`${sample.id}.jpg`), getThumbnailPath(sample.id));
     const contentHash = await fileStore.computeHash(getScorePath(sample.id));
-    await storage.saveScore(createScore({ ...sample, importedAt: CREATED_AT, pageAspectRatio: A4_ASPECT_RATIO, contentHash }));
+    await storage.saveScore(
+      createScore({ ...sample, importedAt: CREATED_AT, pageAspectRatio: A4_ASPECT_RATIO, contentHash }),
+    );
   }
   for (const performanceSet of SETS) await storage.saveSet({ ...performanceSet, createdAt: CREATED_AT });
 }
 
-/** Adds `count` copies of the seeded etude under generated titles. */
+/** Adds `count` copies of the seeded etude under generated titles. Call it on each load, since a reload drops copies. */
 export async function seedGeneratedScores(services: Services, count: number): Promise<void> {
   const storage = createLibraryStorage(services);
-  await storage.loadContents();
-  await Promise.all(
-    generateScores(count).map(async (score) => {
-      await services.fileStore.copyFile(getScorePath("etude"), score.fileUri);
-      await services.fileStore.copyFile(getThumbnailPath("etude"), getThumbnailPath(score.id));
-      await storage.saveScore(score);
-    }),
-  );
+  const { scores } = await storage.loadContents();
+  for (const score of generateScores(count)) {
+    await services.fileStore.copyFile(getScorePath("etude"), score.fileUri);
+    await services.fileStore.copyFile(getThumbnailPath("etude"), getThumbnailPath(score.id));
+    if (!scores.has(score.id)) await storage.saveScore(score);
+  }
 }
 
 /** Gives the seeded library a missing file, a missing thumbnail, very long text and a record from a newer version. */
@@ -76,6 +111,6 @@ export async function damageSampleLibrary(services: Services): Promise<void> {
     composer: "Johann Pachelbel, edited from the Berlin manuscript with bowings and a figured bass",
   });
   await services.fileStore.deleteFile(getScorePath("greensleeves"));
-  await services.fileStore.deleteFile(getThumbnailPath("etude"));
+  await services.fileStore.deleteFile(getThumbnailPath("minuet-in-g"));
   await services.keyValueStore.setValue("scores/from-newer-version", JSON.stringify({ version: 99, data: {} }));
 }

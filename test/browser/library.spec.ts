@@ -47,3 +47,13 @@ test("dragging a score reorders its set for good", async ({ page }) => {
   await page.reload();
   await expect(titles).toHaveText(["Minuet in G", "Etude"]);
 });
+
+test("saving without a title moves the focus to that field", async ({ page }) => {
+  await page.goto("/library?samples=1");
+  await pressButtons(page, "More options, Etude", "Edit details");
+  const titleField = page.getByRole("textbox", { name: "Title" });
+  await titleField.fill("");
+  await pressButtons(page, "Save");
+
+  await expect(titleField).toBeFocused();
+});

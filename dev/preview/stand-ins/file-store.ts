@@ -22,9 +22,13 @@ export function createPreviewFileStore(parameters: URLSearchParams): FileStore {
     return blob;
   }
 
+  function assertFreeSpace(path: string): void {
+    if (isFull) throw new Error(`No space left to write "${path}"`);
+  }
+
   async function writeBlob(path: string, blob: Blob): Promise<void> {
     await initialLoad;
-    if (isFull) throw new Error(`No space left to write "${path}"`);
+    assertFreeSpace(path);
     await database.saveBlob(path, blob);
     files.set(path, { blob });
   }
@@ -61,7 +65,11 @@ export function createPreviewFileStore(parameters: URLSearchParams): FileStore {
     },
     readText: async (path) => (await findBlob(path))?.text() ?? null,
     writeText: (path, text) => writeBlob(path, new Blob([text])),
-    copyFile: async (sourcePath, destinationPath) => writeBlob(destinationPath, await readBlob(sourcePath)),
+    // A copy lasts until the next reload. The app copies only to share, and IndexedDB takes minutes for thousands.
+    async copyFile(sourcePath, destinationPath) {
+      assertFreeSpace(destinationPath);
+      files.set(destinationPath, { blob: await readBlob(sourcePath) });
+    },
     copyFromUri: async (sourceUri, destinationPath) =>
       writeBlob(destinationPath, await (await fetch(sourceUri)).blob()),
     async moveFile(sourcePath, destinationPath) {

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { pressButtons, waitForText } from "../../page-actions";
 import { PROJECT_DIRECTORY } from "../../paths";
 import { getSamplePath, pickFiles } from "../../pick-files";
 import type { Scene } from "../scene";
@@ -15,13 +16,13 @@ const STALL_EXTRACTION_SCRIPT = `{
 }`;
 
 async function createBackup(page: Page, expectedText: string): Promise<void> {
-  await page.getByRole("button", { name: "Back up everything" }).click();
-  await page.getByText(expectedText).waitFor();
+  await pressButtons(page, /^Back up everything/);
+  await waitForText(page, expectedText);
 }
 
 async function chooseBackup(page: Page, file: Parameters<typeof pickFiles>[2], expectedText: string): Promise<void> {
   await pickFiles(page, "Restore from a backup", file);
-  await page.getByText(expectedText).waitFor();
+  await waitForText(page, expectedText);
 }
 
 export const scenes: Scene[] = [
@@ -46,8 +47,8 @@ export const scenes: Scene[] = [
     path: "/settings",
     async prepare(page) {
       await chooseBackup(page, BACKUP_PATH, "Backup from");
-      await page.getByRole("button", { name: "Restore", exact: true }).click();
-      await page.getByText("Backup restored").waitFor();
+      await pressButtons(page, "Restore");
+      await waitForText(page, "Backup restored");
     },
   },
   {

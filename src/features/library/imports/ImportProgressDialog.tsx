@@ -36,7 +36,7 @@ export function ImportProgressDialog(): ReactElement {
         aria-modal={isTopmost}
         aria-hidden={!isTopmost}
         collapsable={false}
-        style={[dialogStyles.overlay, !isOpen && styles.closedOverlay]}
+        style={[dialogStyles.overlay, styles.overlay, !isOpen && styles.closedOverlay]}
       >
         <View collapsable={false} style={[dialogStyles.card, styles.dialog, isLow && styles.lowDialog]}>
           <InspectionViews />
@@ -70,6 +70,8 @@ export function ImportProgressDialog(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Sheets mount after this overlay, and would cover an import or recovery that starts while one is open.
+  overlay: { zIndex: 1 },
   closedOverlay: { opacity: 0, pointerEvents: "none" },
   dialog: { alignItems: "center", gap: SPACING.md, padding: SPACING.lg },
   lowDialog: { maxWidth: 480, flexDirection: "row", gap: SPACING.lg },

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 
 import type { Score } from "@/core/library/score";
 import { filterScores, type ScoreFilter } from "@/core/library/score-filter";
@@ -16,5 +16,7 @@ export function useFilteredScores(filter: ScoreFilter): Score[] {
     () => sortScores(indexScores(scores.values()), sortOrder),
     [indexScores, scores, sortOrder],
   );
-  return useMemo(() => filterScores(sortedScores, filter, sets), [sortedScores, filter, sets]);
+  // Rendering new rows costs far more than filtering, so it follows the keystroke and yields to the next one.
+  const deferredFilter = useDeferredValue(filter);
+  return useMemo(() => filterScores(sortedScores, deferredFilter, sets), [sortedScores, deferredFilter, sets]);
 }
