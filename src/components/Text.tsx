@@ -1,11 +1,15 @@
-import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet, type TextStyle } from "react-native";
 
 import type { ColorToken } from "@/theme/colors";
 import { useColors } from "@/theme/theme-context";
 import { TEXT_STYLES, type TextVariant } from "@/theme/typography";
 
+import { InlineAccidental } from "./InlineAccidental";
+
 export const MAX_FONT_SCALE = 2;
+/** The bundled font lacks these glyphs. The group keeps them in the result of `split`. */
+const ACCIDENTAL_PATTERN = /([♯♭])/;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,21 +25,33 @@ export function Text({
   isCentered,
   isTabular,
   style,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  children,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
+  const textStyle = [
+    TEXT_STYLES[variant],
+    { color: colors[color] },
+    isCentered && styles.centered,
+    isTabular && styles.tabular,
+    style,
+  ];
+
+  function renderAccidentals(text: string): ReactNode[] {
+    const { fontSize = TEXT_STYLES[variant].fontSize, color: symbolColor } = StyleSheet.flatten<TextStyle>(textStyle);
+    const symbolProps = { fontSize, color: symbolColor, maxFontScale: maxFontSizeMultiplier || Infinity };
+    return text
+      .split(ACCIDENTAL_PATTERN)
+      .map((part, index) =>
+        ACCIDENTAL_PATTERN.test(part) ? <InlineAccidental key={index} character={part} {...symbolProps} /> : part,
+      );
+  }
+
   return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      {...props}
-      style={[
-        TEXT_STYLES[variant],
-        { color: colors[color] },
-        isCentered && styles.centered,
-        isTabular && styles.tabular,
-        style,
-      ]}
-    />
+    <NativeText {...props} maxFontSizeMultiplier={maxFontSizeMultiplier} style={textStyle}>
+      {typeof children === "string" && ACCIDENTAL_PATTERN.test(children) ? renderAccidentals(children) : children}
+    </NativeText>
   );
 }
 

@@ -51,7 +51,7 @@ export const scenes: Scene[] = [
   },
   {
     name: "tuner-solfege",
-    path: "/tuner?tone=207",
+    path: "/tuner?tone=184",
     async prepare(page) {
       await selectInstrument(page, /^Guitar · Half step down/);
       await pressButtons(page, "Tuner options");

@@ -1,18 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, type TextStyle, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 
+import { AccidentalSymbol } from "@/components/AccidentalSymbol";
 import { Text } from "@/components/Text";
-import { type Accidental, formatSpokenNoteName, type NoteName } from "@/core/tuner/note-names";
+import { formatSpokenNoteName, type NoteName } from "@/core/tuner/note-names";
 import type { ColorToken } from "@/theme/colors";
 import { useColors } from "@/theme/theme-context";
 import { FONTS } from "@/theme/typography";
 
-/** Geist has neither glyph. Both are strokes in a 12 by 24 box. */
-const ACCIDENTAL_PATHS: Record<Accidental, string> = {
-  sharp: "M4 3.5V22M8 2V20.5M1.2 9.8L10.8 7.2M1.2 16.8L10.8 14.2",
-  flat: "M3 2V21.5C7.5 18.5 10.2 15.8 10.2 13.4C10.2 10.2 5.6 10 3 13.6",
-};
 const LINE_HEIGHT_RATIO = 1.15;
 /** Aligns the baseline of a smaller line of Geist with that of a larger one. */
 const DESCENT_RATIO = 0.22;
@@ -35,16 +30,7 @@ export function NoteLabel({ name, fontSize, color = "foregroundHigh", isProminen
   const octaveSize = isProminent ? Math.max(13, fontSize * 0.36) : fontSize;
   const accidentalHeight = fontSize * (isProminent ? 0.46 : 0.95);
   const accidental = name.accidental && (
-    <Svg width={accidentalHeight / 2} height={accidentalHeight} viewBox="0 0 12 24">
-      <Path
-        d={ACCIDENTAL_PATHS[name.accidental]}
-        stroke={colors[color]}
-        strokeWidth={1.9}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-        fill="none"
-      />
-    </Svg>
+    <AccidentalSymbol accidental={name.accidental} height={accidentalHeight} color={colors[color]} />
   );
   return (
     <View accessible role="img" aria-label={formatSpokenNoteName(name)} style={styles.row}>

@@ -6,6 +6,7 @@ import { Row } from "@/components/Row";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { Sheet } from "@/components/Sheet";
+import type { SheetProps } from "@/components/SheetPanel";
 import { Slider } from "@/components/Slider";
 import { Stepper } from "@/components/Stepper";
 import { MAX_REFERENCE_A4_HZ, MIN_REFERENCE_A4_HZ } from "@/core/settings/settings";
@@ -15,12 +16,7 @@ import { SPACING } from "@/theme/metrics";
 const COMMON_PITCHES_HZ = [415, 430, 440, 442, 443];
 const RANGE = { minimum: MIN_REFERENCE_A4_HZ, maximum: MAX_REFERENCE_A4_HZ };
 
-interface ReferencePitchSheetProps {
-  isOpen: boolean;
-  onClose(): void;
-}
-
-export function ReferencePitchSheet({ isOpen, onClose }: ReferencePitchSheetProps): ReactElement {
+export function ReferencePitchSheet({ isOpen, onClose }: Pick<SheetProps, "isOpen" | "onClose">): ReactElement {
   const referenceA4 = useSettingsStore((state) => state.settings.referenceA4);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const setReferenceA4 = (frequencyHz: number): void => updateSettings({ referenceA4: frequencyHz });
@@ -55,5 +51,5 @@ export function ReferencePitchSheet({ isOpen, onClose }: ReferencePitchSheetProp
 
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xs },
-  chip: { flexGrow: 1 },
+  chip: { flexGrow: 1, maxWidth: "25%" },
 });

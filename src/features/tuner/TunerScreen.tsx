@@ -6,7 +6,7 @@ import Guitar from "lucide-react-native/icons/guitar";
 import Music from "lucide-react-native/icons/music";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
@@ -26,8 +26,9 @@ import { TunerOptionsSheet } from "./sheets/TunerOptionsSheet";
 import { TunerLayout } from "./TunerLayout";
 import { useMicrophoneProblem } from "./useMicrophoneProblem";
 
-/** In a narrower window, the instrument's name needs the room. */
-const ICON_MIN_WINDOW_WIDTH = 360;
+/** In a narrower window, or with larger text, the instrument's name needs the room of its icon and of "A4 =". */
+const FULL_TOOLBAR_MIN_WIDTH = 360;
+const FULL_TOOLBAR_MAX_FONT_SCALE = 1.2;
 
 type SheetName = "instrument" | "reference-pitch" | "reference-tone" | "options";
 
@@ -92,7 +93,9 @@ function HeaderActions({ onOpenSheet }: ControlsProps): ReactElement {
 
 function Toolbar({ onOpenSheet }: ControlsProps): ReactElement {
   const { instrument, referenceA4, pureFifths } = useTunerStore((state) => state.setup);
-  const { width } = useWindowLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width < FULL_TOOLBAR_MIN_WIDTH || fontScale > FULL_TOOLBAR_MAX_FONT_SCALE;
+  const referencePitchLabel = `A4 = ${referenceA4} Hz`;
   const instrumentIcon = instrument.strings.length > 0 && !instrument.isBowed ? Guitar : Music;
   const instrumentLabel = instrument.isBowed && pureFifths ? `${instrument.name} · Pure fifths` : instrument.name;
   return (
@@ -100,13 +103,14 @@ function Toolbar({ onOpenSheet }: ControlsProps): ReactElement {
       <Chip
         label={instrumentLabel}
         aria-label={`Instrument: ${instrumentLabel}`}
-        icon={width < ICON_MIN_WINDOW_WIDTH ? undefined : instrumentIcon}
+        icon={isCompact ? undefined : instrumentIcon}
         trailingIcon={ChevronDown}
         style={styles.instrumentChip}
         onPress={() => onOpenSheet("instrument")}
       />
       <Chip
-        label={`A4 = ${referenceA4} Hz`}
+        label={isCompact ? `${referenceA4} Hz` : referencePitchLabel}
+        aria-label={referencePitchLabel}
         trailingIcon={ChevronDown}
         onPress={() => onOpenSheet("reference-pitch")}
       />

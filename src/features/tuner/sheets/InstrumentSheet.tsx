@@ -3,9 +3,9 @@ import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Chip } from "@/components/Chip";
 import { IconButton } from "@/components/IconButton";
 import { OptionRow } from "@/components/OptionRow";
+import { Row } from "@/components/Row";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { Sheet } from "@/components/Sheet";
@@ -51,24 +51,18 @@ export function InstrumentSheet({ isOpen, onClose }: Pick<SheetProps, "isOpen" |
 
   return (
     <>
-      <Sheet
-        isOpen={isOpen && editedTuning === null}
-        title="Instrument"
-        headerAction={<Chip label="New tuning" icon={Plus} onPress={startNewTuning} />}
-        onClose={onClose}
-      >
-        {tunings.length > 0 && (
-          <Section title="Your tunings">
-            <RowGroup>
-              {tunings.map((tuning) => (
-                <View key={tuning.id} style={styles.tuningRow}>
-                  <View style={styles.option}>{renderOption(tuning)}</View>
-                  <IconButton icon={Pencil} label={`Edit ${tuning.name}`} onPress={() => setEditedTuning(tuning)} />
-                </View>
-              ))}
-            </RowGroup>
-          </Section>
-        )}
+      <Sheet isOpen={isOpen && editedTuning === null} title="Instrument" onClose={onClose}>
+        <Section title="Your tunings">
+          <RowGroup>
+            {tunings.map((tuning) => (
+              <View key={tuning.id} style={styles.tuningRow}>
+                <View style={styles.option}>{renderOption(tuning)}</View>
+                <IconButton icon={Pencil} label={`Edit ${tuning.name}`} onPress={() => setEditedTuning(tuning)} />
+              </View>
+            ))}
+            <Row title="New tuning" icon={Plus} trailing={null} onPress={startNewTuning} />
+          </RowGroup>
+        </Section>
         {INSTRUMENT_GROUPS.map(({ name, presets }) => (
           <Section key={name} title={name}>
             <RowGroup>{presets.map(renderOption)}</RowGroup>

@@ -23,6 +23,11 @@ interface StringListFieldProps {
   onChange(strings: Pitch[]): void;
 }
 
+/** Correct up to 20. */
+function formatOrdinal(stringNumber: number): string {
+  return ["1st", "2nd", "3rd"][stringNumber - 1] ?? `${stringNumber}th`;
+}
+
 export function StringListField({ strings, onChange }: StringListFieldProps): ReactElement {
   const noteNaming = useTunerStore((state) => state.preferences.noteNaming);
   const midis = strings.map(convertPitchToMidi);
@@ -37,7 +42,7 @@ export function StringListField({ strings, onChange }: StringListFieldProps): Re
         {midis.map((midi, index) => (
           <Row
             key={index}
-            title={`String ${getStringNumber(index)}`}
+            title={formatOrdinal(getStringNumber(index))}
             style={styles.row}
             trailing={
               <View style={styles.controls}>
