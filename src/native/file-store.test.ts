@@ -47,7 +47,7 @@ it.each([
 });
 
 it("measures a text file whose write a kill left before its last step", async () => {
-  disk.files.set(fileStore.getUri("annotations/a.json.pending"), Buffer.from("new"));
+  await fileStore.writeText("annotations/a.json.pending", "new");
   expect(await fileStore.getByteCount("annotations/a.json")).toBe(3);
 });
 
