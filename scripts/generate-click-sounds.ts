@@ -4,6 +4,7 @@ import path from "node:path";
 
 import { SAMPLE_IDS, type SampleId } from "@/core/metronome/click-sounds";
 
+import { getSpeakerLoudnessDb } from "./speaker-loudness";
 import { encodeWav } from "./wav-file";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../assets/sounds");
@@ -33,17 +34,17 @@ function createNoiseModes(lowHz: number, highHz: number, amplitude: number, deca
   ]);
 }
 
-// Phone speakers give little below 500 Hz, so every mode is above it.
+// Phone speakers give little below 500 Hz, and a subdivision plays a minor third lower than its recipe.
 const RECIPES: Record<SampleId, Recipe> = {
   click: { durationMs: 18, drive: 5, modes: createNoiseModes(1200, 6500, 1, 3.5) },
   wood: {
     durationMs: 40,
-    drive: 3,
+    drive: 4,
     modes: [
-      [880, 1, 7],
-      [1390, 0.5, 4],
-      [2310, 0.4, 2.5],
-      [3700, 0.25, 1.2],
+      [1050, 1, 7],
+      [1660, 0.5, 4],
+      [2760, 0.4, 2.5],
+      [4420, 0.25, 1.2],
     ],
   },
   clave: {
@@ -54,15 +55,15 @@ const RECIPES: Record<SampleId, Recipe> = {
       [6100, 0.2, 2],
     ],
   },
-  rim: { durationMs: 32, drive: 3, modes: [[520, 1, 6], [1670, 0.9, 5], ...createNoiseModes(2500, 8000, 0.15, 3)] },
+  rim: { durationMs: 32, drive: 5, modes: [[930, 0.7, 5], [1870, 1, 5], ...createNoiseModes(2500, 8000, 0.15, 3)] },
   cowbell: {
     durationMs: 49,
     drive: 2,
     modes: [
-      [587, 0.7, 16],
-      [845, 1, 18],
-      [1761, 0.3, 12],
-      [2535, 0.4, 10],
+      [880, 0.7, 16],
+      [1267, 1, 18],
+      [2640, 0.3, 12],
+      [3801, 0.3, 10],
     ],
   },
   beep: { durationMs: 30, drive: 0.3, modes: [[1000, 1, 60]] },
@@ -80,11 +81,6 @@ function getPeak(samples: Float32Array): number {
   return Math.max(...samples.map(Math.abs));
 }
 
-/** Sounds this short are heard by their energy, not by their peak. */
-function getEnergy(samples: Float32Array): number {
-  return samples.reduce((sum, sample) => sum + sample ** 2, 0);
-}
-
 function synthesiseSound({ durationMs, modes, drive }: Recipe): Float32Array {
   const getTimeMs = (frame: number): number => (frame * 1000) / SAMPLE_RATE;
   const mix = new Float32Array((durationMs * SAMPLE_RATE) / 1000).map((_, frame) =>
@@ -97,7 +93,7 @@ function synthesiseSound({ durationMs, modes, drive }: Recipe): Float32Array {
   const shaped = mix.map(
     (sample, frame) => Math.tanh((drive * sample) / peak) * Math.min(1, (durationMs - getTimeMs(frame)) / FADE_OUT_MS),
   );
-  const gain = 1 / Math.sqrt(getEnergy(shaped));
+  const gain = 10 ** (-getSpeakerLoudnessDb(shaped) / 20);
   return shaped.map((sample) => sample * gain);
 }
 
