@@ -87,6 +87,17 @@ describe("leases", () => {
     jest.spyOn(audioDevice, "setNotification").mockRejectedValue(new Error("No activity"));
     expect(await (await acquireReadyLease("click")).ready).toBe(true);
   });
+
+  test("a notification whose controls failed is still hidden on release", async () => {
+    const { audioDevice, acquireReadyLease, advanceTime } = createSession();
+    jest.spyOn(audioDevice, "setNotification").mockImplementationOnce(async (title) => {
+      audioDevice.notificationTitle = title;
+      throw new Error("enableControl failed");
+    });
+    (await acquireReadyLease("click")).release();
+    await advanceTime(0);
+    expect(audioDevice.notificationTitle).toBeNull();
+  });
 });
 
 describe("recovery", () => {

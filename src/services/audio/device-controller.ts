@@ -27,7 +27,8 @@ export function createDeviceController(audioDevice: AudioDevice, audioClock: Aud
   const enqueueTask = createTaskQueue();
   let activeCategory: AudioCategory | null = null;
   let activeFocus: AudioFocus | null = "none";
-  let activeTitle: string | null = null;
+  /** `undefined` after a failed update, which may have left the notification on screen. */
+  let activeTitle: string | null | undefined = null;
 
   function applyFocus(focus: AudioFocus): void {
     if (focus !== activeFocus) audioDevice.setFocus(focus);
@@ -35,7 +36,9 @@ export function createDeviceController(audioDevice: AudioDevice, audioClock: Aud
   }
 
   async function applyNotification(title: string | null): Promise<void> {
-    if (title !== activeTitle) await audioDevice.setNotification(title);
+    if (title === activeTitle) return;
+    activeTitle = undefined;
+    await audioDevice.setNotification(title);
     activeTitle = title;
   }
 
