@@ -1,12 +1,10 @@
 import type { Page } from "@playwright/test";
 
+import { pressButtons, waitForText } from "../../page-actions";
 import type { Scene } from "../scene";
 
 const LONG_PRESET_NAME = "Bartók, Six Dances in Bulgarian Rhythm, No. 2, slow practice";
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await page.getByRole("button", { name, exact: true }).click();
-}
+const BAR_DURATION_MS = 2000;
 
 async function setTempo(page: Page, text: string): Promise<void> {
   await pressButtons(page, /BPM in/);
@@ -78,6 +76,7 @@ export const scenes: Scene[] = [
     await pressButtons(page, "Play");
   }),
   createScene("tempo-sheet", (page) => pressButtons(page, /^Time/, "6/8", "Close", /BPM in/)),
+  createScene("tempo-invalid", (page) => setTempo(page, "fast")),
   createScene("meter-sheet", (page) => pressButtons(page, /^Time/, "7/8", "2+2+3")),
   createScene("subdivision-sheet", (page) => pressButtons(page, /^Subdivision/)),
   createScene("sound-sheet", (page) => pressButtons(page, /^Sound/)),
@@ -89,6 +88,12 @@ export const scenes: Scene[] = [
     await turnOnPracticeTools(page, "Count-in", "Speed trainer", "Silent bars", "Stop after");
     await pressButtons(page, "Close");
   }),
+  createScene("silent-bar", async (page) => {
+    await turnOnPracticeTools(page, "Silent bars");
+    await pressButtons(page, "Decrease bars on", "Decrease bars on", ...Array<string>(9).fill("Increase bars off"));
+    await pressButtons(page, "Close", "Play");
+    await page.waitForTimeout(BAR_DURATION_MS);
+  }),
   createScene("presets-empty", (page) => pressButtons(page, "Presets")),
   createScene("presets-unreadable", (page) => pressButtons(page, "Presets"), "/?storage=unreadable"),
   createScene("preset-edited", savePresets),
@@ -97,6 +102,10 @@ export const scenes: Scene[] = [
   createScene("preset-menu", (page) =>
     savePresets(page).then(() => pressButtons(page, /^Presets/, "Options for Waltz")),
   ),
+  createScene("preset-delete", async (page) => {
+    await savePreset(page, LONG_PRESET_NAME);
+    await pressButtons(page, /^Presets/, /^Options for/, "Delete");
+  }),
   createScene("preset-name-missing", (page) => pressButtons(page, "Save preset", "Save")),
   createScene("fullscreen", (page) => pressButtons(page, "Play", "Full-screen beat")),
   createScene("fullscreen-stopped", (page) => pressButtons(page, "Full-screen beat")),
@@ -107,7 +116,7 @@ export const scenes: Scene[] = [
   }),
   createScene(
     "audio-error",
-    (page) => pressButtons(page, "Play").then(() => page.getByText("No sound").waitFor()),
+    (page) => pressButtons(page, "Play").then(() => waitForText(page, "No sound")),
     "/?audio=failed",
   ),
   createScene("member", openAsMember, "/join/K7M4QX?syncPeers=leader&syncEvent=change"),

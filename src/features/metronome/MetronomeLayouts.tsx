@@ -31,7 +31,7 @@ export function PortraitLayout({ hasPresetRow, onOpenSheet }: LayoutProps & { ha
     <View style={[styles.portraitColumn, { paddingHorizontal: gutter }]}>
       <ScrollingColumn>
         {(isLocked || hasPresetRow) && <PresetRow onOpenSheet={onOpenSheet} />}
-        <BeatOrbs height={clamp(0.2 * height - 44, 72, 220)} />
+        <BeatOrbs height={clamp(0.25 * height - 82, 60, 220)} />
         <View style={{ height: isCompact ? SPACING.xxs : SPACING.sm }} />
         <TempoDial onPressTempo={() => onOpenSheet("tempo")} />
       </ScrollingColumn>

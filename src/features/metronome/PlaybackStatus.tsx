@@ -13,11 +13,16 @@ import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 
 import { ProgressText } from "./beat/ProgressText";
 import { PendingChangePill } from "./PendingChangePill";
+import { useIsCompact } from "./useIsCompact";
 
-/** The most urgent fact about playback, in a line whose height does not change. Render it inside a screen. */
+/** Holds one line of text or a pill. */
+const COMPACT_HEIGHT = 28;
+
+/** The most urgent fact about playback, in a line that keeps its height when playback starts. Render it inside a screen. */
 export function PlaybackStatus(): ReactElement {
+  const isCompact = useIsCompact();
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, isCompact && styles.compactLine]}>
       <StatusContent />
     </View>
   );
@@ -31,6 +36,7 @@ function StatusContent(): ReactElement {
   const running = useMetronomeStore((state) => state.running);
   const planText = useMetronomeStore((state) => formatPracticePlan(state.settings));
   const isFocused = useIsFocused();
+  const isCompact = useIsCompact();
 
   if (hasAudioError) {
     return (
@@ -49,7 +55,15 @@ function StatusContent(): ReactElement {
   }
   if (running) return <ProgressText isVisible={isFocused} />;
   return (
-    <Text variant="caption" color="foregroundMedium" isCentered isTabular numberOfLines={2} maxFontSizeMultiplier={1.2}>
+    <Text
+      variant="caption"
+      color="foregroundMedium"
+      isCentered
+      isTabular
+      numberOfLines={isCompact ? 1 : 2}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.2}
+    >
       {planText}
     </Text>
   );
@@ -57,4 +71,5 @@ function StatusContent(): ReactElement {
 
 const styles = StyleSheet.create({
   line: { minHeight: MIN_TOUCH_SIZE, alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
+  compactLine: { minHeight: COMPACT_HEIGHT },
 });

@@ -5,6 +5,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
+import { useWindowLayout } from "@/theme/useWindowLayout";
 
 import { useIsCompact } from "./useIsCompact";
 
@@ -19,6 +20,7 @@ interface SummaryItem {
 export function SummaryBar({ items }: { items: SummaryItem[] }): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const cellWidthStyle = useWindowLayout().fontScale > 1 ? styles.fittedCell : styles.equalCell;
   return (
     <View style={styles.bar}>
       {items.map(({ label, value, onPress }, index) => {
@@ -28,7 +30,7 @@ export function SummaryBar({ items }: { items: SummaryItem[] }): ReactElement {
             key={label}
             accessible
             aria-label={`${label}, ${value}`}
-            style={[styles.cell, index > 0 && styles.dividedCell, isCompact && styles.compactCell]}
+            style={[styles.cell, cellWidthStyle, index > 0 && styles.dividedCell, isCompact && styles.compactCell]}
             {...(onPress && { onPress })}
           >
             <Text variant="label" color="foregroundLow" numberOfLines={1} maxFontSizeMultiplier={1.2}>
@@ -52,7 +54,9 @@ export function SummaryBar({ items }: { items: SummaryItem[] }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: "row", borderRadius: RADII.card, backgroundColor: colors.backgroundElevated },
-  cell: { flex: 1, alignItems: "center", gap: 2, paddingHorizontal: SPACING.xxs, paddingVertical: SPACING.sm },
+  cell: { alignItems: "center", gap: 2, paddingHorizontal: SPACING.xxs, paddingVertical: SPACING.sm },
+  equalCell: { flex: 1 },
+  fittedCell: { flexGrow: 1, flexShrink: 1 },
   compactCell: { gap: 0, paddingVertical: SPACING.xs },
   dividedCell: { borderLeftWidth: 1, borderLeftColor: colors.divider },
 }));

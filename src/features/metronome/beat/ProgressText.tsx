@@ -23,7 +23,7 @@ export function ProgressText({ isVisible, idleText = "" }: ProgressTextProps): R
   const animatedProps = useAnimatedProps<TextInputProps & { text: string }>(() => {
     const current = position.get();
     const text = current === null ? idleText : formatProgress(current);
-    // `defaultValue` keeps the text through a React render.
+    // `text` is a prop of the native view only. React renders `defaultValue`, until the first frame.
     return { text, defaultValue: text };
   });
 

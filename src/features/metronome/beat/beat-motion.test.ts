@@ -50,6 +50,11 @@ test("the ball stays within the room that is reserved above the orbs", () => {
   expect(highestY / LAYOUT.maxDiameter - BALL_DIAMETER_RATIO / 2).toBeGreaterThan(-BALL_OVERSHOOT_RATIO);
 });
 
+test.each([0, 1, 2, 3])("the ring that starts at beat index %d stays within the layout", (beatIndex) => {
+  const { x, scale } = getFrame("ring", beatIndex, 0);
+  expect(Math.min(x, 358 - x)).toBeGreaterThan((scale * LAYOUT.maxDiameter) / 2);
+});
+
 test("under reduced motion only the opacity changes", () => {
   expect(getFrame("fade", 0, 0.9)).toEqual({ ...getFrame("fade", 0, 0.1), opacity: 0.9 });
 });

@@ -5,6 +5,8 @@ import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import type { Size } from "../useMeasuredSize";
 
 const MAX_COLUMN_COUNT = 12;
+/** Room for the rings of the outer orbs, unless the touch targets need it. */
+const ROW_MARGIN = 18;
 /** Larger orbs would cover enough of the screen to count as a flash. */
 const MAX_DIAMETER = 136;
 /** The rest of a cell is for the cue above the orb and the subdivision dots below it. */
@@ -34,7 +36,8 @@ export function getOrbLayout(accents: readonly Accent[], size: Size): OrbLayout 
   const rowCount = Math.ceil(accents.length / maxColumnCount);
   const columnCount = Math.ceil(accents.length / rowCount);
   const cellHeight = Math.max(MIN_TOUCH_SIZE, size.height / rowCount);
-  const cell = { width: Math.min(size.width / columnCount, 1.5 * cellHeight), height: cellHeight };
+  const cellWidth = clamp((size.width - 2 * ROW_MARGIN) / columnCount, MIN_TOUCH_SIZE, 1.5 * cellHeight);
+  const cell = { width: cellWidth, height: cellHeight };
   const maxDiameter = Math.min(
     cell.width * DIAMETER_PER_CELL.width,
     cell.height * DIAMETER_PER_CELL.height,

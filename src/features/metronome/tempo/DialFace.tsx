@@ -39,7 +39,7 @@ const DialScale = memo(function DialScale(): ReactElement {
   const colors = useColors();
   return (
     <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
-      <Circle r={80} fill={colors.backgroundBar} stroke={colors.divider} strokeWidth={0.6} />
+      <Circle r={82} fill={colors.backgroundBar} stroke={colors.divider} strokeWidth={0.6} />
       {Array.from({ length: DETENTS_PER_TURN }, (_, detentIndex) =>
         detentIndex % DETENTS_PER_MAJOR_TICK === 0 ? (
           <Tick key={detentIndex} detentIndex={detentIndex} length={10} width={1.5} color={colors.foregroundMedium} />

@@ -4,8 +4,8 @@ import { GestureDetector } from "react-native-gesture-handler";
 
 import { MAX_BPM, MIN_BPM } from "@/core/metronome/tempo";
 import { useMetronomeStore } from "@/stores/store-hooks";
-import { MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
 
+import { getDialLayout } from "./dial-layout";
 import { DialFace } from "./DialFace";
 import { selectShownBpm, selectShownSettings } from "../selectors";
 import { TempoReadout } from "./TempoReadout";
@@ -14,9 +14,6 @@ import { useDialGesture } from "./useDialGesture";
 import { useMeasuredSize } from "../useMeasuredSize";
 
 const MIN_DIAL_SIZE = 128;
-const MAX_DIAL_SIZE = 460;
-/** From this size the dial has larger buttons, further away. */
-const LARGE_DIAL_SIZE = 340;
 const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 /** The dial between its minus and plus buttons, as large as the free space allows. */
@@ -26,10 +23,8 @@ export function TempoDial({ onPressTempo }: { onPressTempo(): void }): ReactElem
   const isLocked = useMetronomeStore((state) => state.isLocked);
   const adjustBpm = useMetronomeStore((state) => state.adjustBpm);
   const [area, handleLayout] = useMeasuredSize({ width: 358, height: 260 });
-  const isLarge = Math.min(area.width / 1.5, area.height) >= LARGE_DIAL_SIZE;
-  const buttonSize = isLarge ? 64 : MIN_TOUCH_SIZE;
-  const gap = isLarge ? SPACING.lg : SPACING.xxs;
-  const dialSize = Math.floor(Math.min(area.width - 2 * (buttonSize + gap), area.height, MAX_DIAL_SIZE));
+  const { dialSize, buttonSize, buttonGap, numberSize } = getDialLayout(area);
+  const buttonStyle = [styles.button, buttonGap < 0 && { marginTop: dialSize - buttonSize }];
   const gesture = useDialGesture(dialSize, !isLocked);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -38,9 +33,11 @@ export function TempoDial({ onPressTempo }: { onPressTempo(): void }): ReactElem
 
   return (
     <View style={styles.area} onLayout={handleLayout}>
-      <View style={[styles.row, { gap }]}>
-        <TempoStepButton direction="decrease" size={buttonSize} />
-        <View style={[styles.dial, { width: dialSize, height: dialSize }]}>
+      <View style={styles.row}>
+        <View style={buttonStyle}>
+          <TempoStepButton direction="decrease" size={buttonSize} />
+        </View>
+        <View style={[styles.dial, { width: dialSize, height: dialSize, marginHorizontal: buttonGap }]}>
           <GestureDetector gesture={gesture}>
             <View
               accessible
@@ -59,9 +56,11 @@ export function TempoDial({ onPressTempo }: { onPressTempo(): void }): ReactElem
               <DialFace bpm={bpm} isLocked={isLocked} />
             </View>
           </GestureDetector>
-          <TempoReadout bpm={bpm} meter={settings} dialSize={dialSize} disabled={isLocked} onPress={onPressTempo} />
+          <TempoReadout bpm={bpm} meter={settings} numberSize={numberSize} disabled={isLocked} onPress={onPressTempo} />
         </View>
-        <TempoStepButton direction="increase" size={buttonSize} />
+        <View style={buttonStyle}>
+          <TempoStepButton direction="increase" size={buttonSize} />
+        </View>
       </View>
     </View>
   );
@@ -71,5 +70,6 @@ const styles = StyleSheet.create({
   area: { flexGrow: 1, minHeight: MIN_DIAL_SIZE },
   // Absolute, so that the dial's size never feeds back into the area that it is measured from.
   row: { position: "absolute", inset: 0, flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  button: { zIndex: 1 },
   dial: { alignItems: "center", justifyContent: "center" },
 });

@@ -13,16 +13,16 @@ import { NoteGlyph } from "../NoteGlyph";
 interface TempoReadoutProps {
   bpm: number;
   meter: Meter;
-  dialSize: number;
+  /** The font size of `bpm`. */
+  numberSize: number;
   disabled: boolean;
   onPress(): void;
 }
 
 /** The centre of the dial. Its text scales with the dial and not with the system font size, so it always fits. */
-export function TempoReadout({ bpm, meter, dialSize, disabled, onPress }: TempoReadoutProps): ReactElement {
+export function TempoReadout({ bpm, meter, numberSize, disabled, onPress }: TempoReadoutProps): ReactElement {
   const pulseBpm = getPulseBpm(bpm, meter);
-  const numberSize = Math.round(0.35 * dialSize);
-  const captionSize = clamp(Math.round(0.056 * dialSize), 12, 22);
+  const captionSize = clamp(Math.round(0.155 * numberSize), 12, 22);
   const captionProps = {
     variant: "bodyMedium",
     color: "foregroundMedium",
@@ -46,7 +46,7 @@ export function TempoReadout({ bpm, meter, dialSize, disabled, onPress }: TempoR
         variant="heading"
         isTabular
         allowFontScaling={false}
-        style={{ fontSize: numberSize, lineHeight: 1.1 * numberSize, letterSpacing: -0.03 * numberSize }}
+        style={{ fontSize: numberSize, lineHeight: 1.05 * numberSize, letterSpacing: -0.03 * numberSize }}
       >
         {bpm}
       </Text>
