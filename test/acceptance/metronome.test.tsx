@@ -7,6 +7,7 @@ import {
   getClickIntervalsMs,
   getOrbLightStyle,
   getShownBpm,
+  renderMetronome,
   setTempo,
   startPlayback,
 } from "@test/support/metronome-actions";
@@ -61,8 +62,7 @@ test("check 2, triplets: the first orb lights in the accent colour on beat 1", a
 });
 
 test("check 3, tap tempo: four taps 500 ms apart read 120", async () => {
-  await renderApp();
-  await setTempo("80");
+  await renderMetronome({ bpm: 80 });
 
   for (let tapCount = 0; tapCount < 4; tapCount++) {
     fireEvent(screen.getByRole("button", { name: "Tap tempo" }), "pressIn");

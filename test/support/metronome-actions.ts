@@ -1,13 +1,21 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
+import type { MetronomeSettings } from "@/core/metronome/metronome-settings";
 import type { FakeServices } from "@test/fakes/fake-services";
 
 import { getIntervalsMs } from "./metronome-harness";
-import { advanceTime, pressControl } from "./render-app";
+import { advanceTime, pressControl, renderApp, type TestApp } from "./render-app";
 
 /** Longer than a sheet's closing animation. */
 const SHEET_CLOSE_MS = 300;
+
+/** Starts the app with `settings`, which is quicker than entering them through the sheets. */
+export async function renderMetronome(settings: Partial<MetronomeSettings>, initialUrl = "/"): Promise<TestApp> {
+  const app = await renderApp({ initialUrl });
+  act(() => app.stores.metronome.getState().updateSettings(settings));
+  return app;
+}
 
 export function getShownBpm(): number {
   return screen.getByRole("adjustable", { name: "Tempo" }).props["aria-valuenow"];

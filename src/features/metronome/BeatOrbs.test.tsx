@@ -1,13 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
+import { EMPTY_PRACTICE_PLAN } from "@/core/metronome/practice-plan";
 import { ORB_STYLES } from "@/core/settings/settings";
 import {
   advanceToTime,
   closeSheet,
   flushFrameCallbacks,
   getOrbLightStyle,
-  setTempo,
+  renderMetronome,
   startPlayback,
 } from "@test/support/metronome-actions";
 import { advanceTime, pressControl, renderApp } from "@test/support/render-app";
@@ -33,11 +34,12 @@ test.each(ORB_STYLES)("the %s style moves through a bar without a React render",
   const onRender = jest.fn();
   const { services, stores } = await renderApp({ onRender });
   act(() => stores.settings.getState().updateSettings({ orbStyle }));
+  act(() => stores.metronome.getState().updateSettings({ bpm: 600 }));
   await startPlayback(services);
   const firstTransform = getStyle("beat-cue").transform;
   onRender.mockClear();
 
-  await advanceTime(2600);
+  await advanceTime(650);
 
   expect(getStyle("beat-cue").transform).not.toEqual(firstTransform);
   expect(onRender).not.toHaveBeenCalled();
@@ -76,24 +78,23 @@ test("with an audio delay of 200 ms, an orb lights 200 ms after its click is ren
 });
 
 test("a silent bar shows no beat", async () => {
-  const { services, stores } = await renderApp();
-  const { settings, updateSettings } = stores.metronome.getState();
-  act(() => updateSettings({ practice: { ...settings.practice, mutedBarCycle: { audibleBars: 1, mutedBars: 1 } } }));
+  const practice = { ...EMPTY_PRACTICE_PLAN, mutedBarCycle: { audibleBars: 1, mutedBars: 1 } };
+  const { services } = await renderMetronome({ bpm: 600, practice });
 
-  await advanceToTime((await startPlayback(services)) + 2200);
+  await advanceToTime((await startPlayback(services)) + 450);
 
   expect([getOrbLightStyle(1).opacity, getStyle("beat-cue").opacity, getProgressText()]).toEqual([0, 0, "Silent bar"]);
 });
 
 test("the bar count and elapsed time follow the click", async () => {
-  const { services } = await renderApp();
-  await advanceToTime((await startPlayback(services)) + 3100);
-  expect(getProgressText()).toBe("Bar 2 · 0:03");
+  const { services } = await renderMetronome({ bpm: 600 });
+  await advanceToTime((await startPlayback(services)) + 1100);
+  expect(getProgressText()).toBe("Bar 3 · 0:01");
 });
 
 test("the full-screen view flashes on the downbeat", async () => {
-  const { services } = await renderApp({ initialUrl: "/beat" });
-  const downbeatTimeMs = (await startPlayback(services)) + 2000;
+  const { services } = await renderMetronome({ bpm: 480 }, "/beat");
+  const downbeatTimeMs = (await startPlayback(services)) + 500;
 
   await advanceToTime(downbeatTimeMs - FRAME_MARGIN_MS);
   expect(getStyle("downbeat-flash").opacity).toBe(0);
@@ -112,15 +113,14 @@ describe("accents", () => {
   });
 
   test("7/8 as 2+2+3 is strongest on 1 and in the middle on 3 and 5", async () => {
-    const { services } = await renderApp();
-    await setTempo("600");
+    const { services } = await renderMetronome({ bpm: 600 });
     await pressControl("Time, 4/4");
     await pressControl("7/8");
     await pressControl("2+2+3");
     await closeSheet();
 
     await startPlayback(services);
-    await advanceTime(700);
+    await advanceTime(500);
 
     const levels = services.audioDevice.getClickOnsets().map(({ level }) => level);
     const [strong, normal, middle] = levels;

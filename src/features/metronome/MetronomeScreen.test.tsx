@@ -5,6 +5,7 @@ import {
   closeSheet,
   getClickIntervalsMs,
   getShownBpm,
+  renderMetronome,
   setTempo,
   startPlayback,
   typeInTempoField,
@@ -23,6 +24,11 @@ function dragDial(anglesDegrees) {
   // The first two points begin and activate the gesture.
   const points = [anglesDegrees[0], ...anglesDegrees].map(getPointOnDial);
   act(() => fireGestureHandler(getByGestureTestId("tempo-dial"), points));
+}
+
+async function renderWithPreset(name) {
+  const { stores } = await renderApp();
+  await act(() => stores.presets.getState().createPreset(name));
 }
 
 async function savePreset(name) {
@@ -52,8 +58,7 @@ describe("tempo", () => {
   });
 
   test("typing 1, 2, 0 changes nothing until it is committed as 120", async () => {
-    const { stores } = await renderApp();
-    await setTempo("80");
+    const { stores } = await renderMetronome({ bpm: 80 });
 
     await typeTempo("120");
     expect(stores.metronome.getState().settings.bpm).toBe(80);
@@ -75,17 +80,14 @@ describe("tempo", () => {
   });
 
   test("9/8 at dotted quarter = 72 plays 216 clicks a minute", async () => {
-    const { services } = await renderApp();
-    await pressControl("Time, 4/4");
-    await pressControl("9/8");
-    await closeSheet();
+    const { services } = await renderMetronome({ beatsPerBar: 9, beatUnit: 8 });
     await typeTempo("");
     await pressControl("Dotted quarter", "radio");
     typeInTempoField("72");
     await pressControl("Set tempo");
 
     await startPlayback(services);
-    await advanceTime(1000);
+    await advanceTime(800);
 
     expect(screen.getByText("= 72")).toBeOnTheScreen();
     expect(getClickIntervalsMs(services).slice(0, 3)).toEqual([277.8, 277.8, 277.8]);
@@ -101,15 +103,14 @@ test("choosing a sound plays it once", async () => {
 });
 
 test("the speed trainer that the Practice sheet sets raises the shown tempo", async () => {
-  await renderApp();
-  await setTempo("480");
+  await renderMetronome({ bpm: 480, beatsPerBar: 1 });
   await pressControl("Practice");
   await pressControl("Speed trainer", "switch");
   await pressControl("Increase BPM per step");
   await pressControl("Play");
   await closeSheet();
 
-  await advanceTime(2200);
+  await advanceTime(500);
 
   expect(getShownBpm()).toBe(485);
 });
@@ -129,8 +130,7 @@ describe("presets", () => {
   });
 
   test("choosing a preset loads it", async () => {
-    await renderApp();
-    await savePreset("Scales");
+    await renderWithPreset("Scales");
     await pressControl("Increase tempo");
     await pressControl(/^Presets/);
     await pressControl(/^Scales/, "radio");
@@ -138,8 +138,7 @@ describe("presets", () => {
   });
 
   test("a preset is renamed from its menu", async () => {
-    await renderApp();
-    await savePreset("Scales");
+    await renderWithPreset("Scales");
     await pressControl(/^Presets/);
     await pressControl("Options for Scales");
     await pressControl("Rename");
@@ -149,8 +148,7 @@ describe("presets", () => {
   });
 
   test("a preset is deleted after a confirmation", async () => {
-    await renderApp();
-    await savePreset("Scales");
+    await renderWithPreset("Scales");
     await pressControl(/^Presets/);
     await pressControl("Options for Scales");
     await pressControl("Delete");
