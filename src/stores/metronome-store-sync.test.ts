@@ -224,6 +224,21 @@ describe("member", () => {
     expect(getState()).toMatchObject({ mode: "solo", isLocked: false });
   });
 
+  test("stays stopped when the audio returns after a call in which the sync session ended", async () => {
+    const { advanceTo, audioDevice, audioSession, getState, getClickTimesMs } = await createPlayingDevice("member");
+    audioDevice.emitEvent("interruption-began");
+    audioDevice.pauseClock();
+    getState().applyRemoteState({ ...buildSettings(), running: false, startAt: SHARED_CLOCK_LEAD_MS + 9000 });
+    await advanceTo(10_000);
+    getState().leaveSync();
+
+    audioDevice.resumeClock();
+    audioSession.acquireLease("tuner");
+    await advanceTo(12_000);
+
+    expect([getState().running, getClickTimesMs()]).toEqual([false, [1000]]);
+  });
+
   test("stays silent after leaving while muted", async () => {
     const { advanceTo, getState, getClickTimesMs } = await createPlayingDevice("member");
     getState().setMuted(true);

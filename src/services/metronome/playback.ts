@@ -4,7 +4,7 @@ import type { PendingChange } from "@/core/metronome/leader-states";
 import type { MetronomeSettings } from "@/core/metronome/metronome-settings";
 import type { ScheduledState } from "@/core/metronome/scheduled-state";
 import type { SettingsChange } from "@/core/metronome/solo-change";
-import { findSegment } from "@/core/metronome/timeline";
+import { findSegment, isRunning } from "@/core/metronome/timeline";
 
 import type { AudioSession } from "../audio/audio-session";
 import type { Services } from "../services";
@@ -101,7 +101,10 @@ export function createPlayback(options: PlaybackOptions): Playback {
 
   // A sync session keeps the output open while silent, so that a start finds the audio clock running.
   player.subscribe(() => {
-    if (syncScheduler === null && !soloScheduler.isRunning()) output.closeOutput();
+    if (syncScheduler !== null || soloScheduler.isRunning()) return;
+    output.closeOutput();
+    // A paused audio clock has not reached the stop, and would play the rest of the timeline when it resumes.
+    if (isRunning(player.getTimeline(), player.getRenderTimeMs())) soloScheduler.scheduleStop(getSettings());
   });
 
   return {
