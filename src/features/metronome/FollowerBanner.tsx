@@ -17,7 +17,7 @@ export function FollowerBanner(): ReactElement {
   return (
     <View style={styles.banner}>
       <Icon icon={Lock} size={18} />
-      <Text variant="bodyStrong" style={styles.title}>
+      <Text variant="bodyStrong" maxFontSizeMultiplier={1.3} style={styles.title}>
         {isLeader ? "Controls locked" : "Following the leader"}
       </Text>
       <SyncStatusPill />
@@ -29,7 +29,6 @@ const useStyles = createThemedStyles((colors) => ({
   banner: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
@@ -37,5 +36,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.backgroundElevated,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flex: 1 },
 }));

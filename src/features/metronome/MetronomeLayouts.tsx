@@ -24,7 +24,7 @@ interface LayoutProps {
 }
 
 export function PortraitLayout({ hasPresetRow, onOpenSheet }: LayoutProps & { hasPresetRow: boolean }): ReactElement {
-  const { height, gutter } = useWindowLayout();
+  const { height, gutter, fontScale } = useWindowLayout();
   const isCompact = useIsCompact();
   const isLocked = useMetronomeStore((state) => state.isLocked);
   return (
@@ -35,7 +35,7 @@ export function PortraitLayout({ hasPresetRow, onOpenSheet }: LayoutProps & { ha
         <View style={{ height: isCompact ? SPACING.xxs : SPACING.sm }} />
         <TempoDial onPressTempo={() => onOpenSheet("tempo")} />
       </ScrollingColumn>
-      <PlaybackStatus />
+      <PlaybackStatus isCompact={isCompact && fontScale <= 1} />
       <MainControls onOpenSheet={onOpenSheet} />
     </View>
   );

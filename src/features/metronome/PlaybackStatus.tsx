@@ -13,14 +13,12 @@ import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 
 import { ProgressText } from "./beat/ProgressText";
 import { PendingChangePill } from "./PendingChangePill";
-import { useIsCompact } from "./useIsCompact";
 
 /** Holds one line of text or a pill. */
-const COMPACT_HEIGHT = 28;
+const COMPACT_HEIGHT = 32;
 
 /** The most urgent fact about playback, in a line that keeps its height when playback starts. Render it inside a screen. */
-export function PlaybackStatus(): ReactElement {
-  const isCompact = useIsCompact();
+export function PlaybackStatus({ isCompact }: { isCompact?: boolean }): ReactElement {
   return (
     <View style={[styles.line, isCompact && styles.compactLine]}>
       <StatusContent />
@@ -36,7 +34,6 @@ function StatusContent(): ReactElement {
   const running = useMetronomeStore((state) => state.running);
   const planText = useMetronomeStore((state) => formatPracticePlan(state.settings));
   const isFocused = useIsFocused();
-  const isCompact = useIsCompact();
 
   if (hasAudioError) {
     return (
@@ -55,15 +52,7 @@ function StatusContent(): ReactElement {
   }
   if (running) return <ProgressText isVisible={isFocused} />;
   return (
-    <Text
-      variant="caption"
-      color="foregroundMedium"
-      isCentered
-      isTabular
-      numberOfLines={isCompact ? 1 : 2}
-      adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.2}
-    >
+    <Text variant="caption" color="foregroundMedium" isCentered isTabular numberOfLines={2} maxFontSizeMultiplier={1.2}>
       {planText}
     </Text>
   );

@@ -43,7 +43,7 @@ export function PresetChips({ onOpenSheet }: { onOpenSheet(name: SheetName): voi
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   presetChip: { flexShrink: 1 },
   modifiedMark: { flexGrow: 1, flexShrink: 0 },
 });
