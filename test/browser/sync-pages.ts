@@ -1,6 +1,7 @@
 import type { Browser, Page } from "@playwright/test";
 import pino from "pino";
 
+import { pressButtons } from "@dev/page-actions";
 import { parseConfig } from "@server/config";
 import { startSyncServer, type SyncServer } from "@server/sync-server";
 import { getAlignmentErrorsMs } from "@test/support/click-alignment";
@@ -16,25 +17,20 @@ export async function openSyncPage(browser: Browser, previewUrl: string, server:
   return page;
 }
 
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 /** Returns the join code as the leader's screen shows it. */
 export async function hostSession(page: Page): Promise<string> {
-  await pressButton(page, "Host session");
+  await pressButtons(page, "Host session");
   return page.getByLabel(/^Join code /).innerText();
 }
 
 export async function submitJoinCode(page: Page, code: string): Promise<void> {
-  await pressButton(page, "Join session");
+  await pressButtons(page, "Join session");
   await page.getByRole("textbox", { name: "Join code" }).fill(code);
-  await pressButton(page, "Join");
+  await pressButtons(page, "Join");
 }
 
 export async function startClick(leaderPage: Page): Promise<void> {
-  await pressButton(leaderPage, "Open metronome");
-  await pressButton(leaderPage, "Play");
+  await pressButtons(leaderPage, "Open metronome", "Play");
 }
 
 function getClickTimesMs(page: Page): Promise<number[]> {

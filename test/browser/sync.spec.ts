@@ -1,12 +1,12 @@
 import { expect, test } from "@playwright/test";
 
 import { getMedian } from "@/core/shared/median";
+import { pressButtons } from "@dev/page-actions";
 
 import {
   hostSession,
   measureErrorsMs,
   openSyncPage,
-  pressButton,
   startClick,
   startLoopbackServer,
   submitJoinCode,
@@ -41,8 +41,7 @@ test("a page that joins through the real server plays the leader's click", async
 });
 
 test("the leader's End reaches the member through the real server", async () => {
-  await pressButton(leader, "End");
-  await pressButton(leader, "End session");
+  await pressButtons(leader, "End", "End session");
 
   await expect(member.getByRole("heading", { name: "The leader ended the session" })).toBeVisible();
 });

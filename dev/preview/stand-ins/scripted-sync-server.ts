@@ -46,6 +46,10 @@ export function createScriptedSyncServer(peers: string, event: string | null): S
     if (event === "change") sendAsLeader?.(createState({ bpm: 140, startAt: HOUR_MS }));
     if (event === "stop") sendAsLeader?.(createState({ running: false }));
     if (event === "end") sendAsLeader?.({ type: "end" });
+    if (event === "restart") {
+      link.closeSockets();
+      server.shutDown();
+    }
     if (event === "drop") {
       link.refuseConnections();
       link.closeSockets();

@@ -9,7 +9,8 @@ import { createScriptedSyncServer } from "./scripted-sync-server";
  * `syncPeers` selects the in-process server, whose join code is K7M4QX: `leader` plays at 100 BPM for the page to
  * join, and `members` join the page when it hosts. `syncEvent` then adds a state:
  * - from the start: `unreachable`, `unanswered`, `rate-limited`
- * - 2 s after the page connects: `drop`, and with a leader `change` (pending for an hour), `stop` or `end`
+ * - 2 s after the page connects: `drop`, `restart` (of the server), and with a leader `change` (pending for an hour),
+ *   `stop` or `end`
  */
 export function createPreviewSocketFactory(parameters: URLSearchParams): SocketFactory {
   const peers = parameters.get("syncPeers");

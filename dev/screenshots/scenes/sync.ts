@@ -1,18 +1,15 @@
 import type { Page } from "@playwright/test";
 
-import { pressButton, startClick, submitJoinCode } from "@test/browser/sync-pages";
+import { startClick, submitJoinCode } from "@test/browser/sync-pages";
 
+import { pressButtons, waitForText } from "../../page-actions";
 import type { Scene } from "../scene";
 
 const LEADER_PATH = "/sync?syncPeers=members";
 const MEMBER_PATH = "/sync?syncPeers=leader";
 
-function waitForText(page: Page, text: string): Promise<void> {
-  return page.getByText(text).first().waitFor();
-}
-
 async function hostSession(page: Page, expectedText = "You are the leader"): Promise<void> {
-  await pressButton(page, "Host session");
+  await pressButtons(page, "Host session");
   await waitForText(page, expectedText);
 }
 
@@ -52,9 +49,9 @@ export const scenes: Scene[] = [
   {
     name: "sync-leader-end",
     path: LEADER_PATH,
-    prepare: (page) => hostSession(page).then(() => pressButton(page, "End")),
+    prepare: (page) => hostSession(page).then(() => pressButtons(page, "End")),
   },
-  { name: "sync-join", path: MEMBER_PATH, prepare: (page) => pressButton(page, "Join session") },
+  { name: "sync-join", path: MEMBER_PATH, prepare: (page) => pressButtons(page, "Join session") },
   {
     name: "sync-join-wrong-code",
     path: MEMBER_PATH,
@@ -78,17 +75,36 @@ export const scenes: Scene[] = [
     prepare: (page) => joinSession(page, "The leader ended"),
   },
   {
+    name: "sync-member-lost",
+    path: `${MEMBER_PATH}&syncEvent=restart`,
+    prepare: (page) => joinSession(page, "Join again"),
+  },
+  {
+    name: "sync-leader-lost",
+    path: `${LEADER_PATH}&syncEvent=restart`,
+    prepare: (page) => hostSession(page, "Host a new session"),
+  },
+  {
+    name: "sync-member-muted",
+    path: MEMBER_PATH,
+    prepare: (page) => joinSession(page).then(() => page.getByRole("switch", { name: "Mute" }).click()),
+  },
+  {
     name: "sync-member-waiting",
     path: `${MEMBER_PATH}&syncEvent=stop`,
     prepare: (page) => joinSession(page, "Waiting for"),
   },
   { name: "sync-link", path: "/join/K7M4QX?syncPeers=leader" },
-  { name: "sync-link-wrong-code", path: "/join/K7M4QZ?syncPeers=leader", prepare: (page) => pressButton(page, "Join") },
+  {
+    name: "sync-link-wrong-code",
+    path: "/join/K7M4QZ?syncPeers=leader",
+    prepare: (page) => pressButtons(page, "Join"),
+  },
   { name: "sync-link-invalid", path: "/join/K7" },
   { name: "sync-audio-delay-solo", path: "/audio-delay" },
   {
     name: "sync-audio-delay-member",
     path: `${MEMBER_PATH}&outputRoute=bluetooth`,
-    prepare: (page) => joinSession(page).then(() => pressButton(page, /^Set your audio delay/)),
+    prepare: (page) => joinSession(page).then(() => pressButtons(page, /^Set your audio delay/)),
   },
 ];

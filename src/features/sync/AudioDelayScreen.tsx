@@ -11,26 +11,29 @@ import { StackScreen } from "@/components/StackScreen";
 import { SwitchRow } from "@/components/SwitchRow";
 import { OUTPUT_ROUTE_NAMES, OUTPUT_ROUTES, type OutputRoute } from "@/core/settings/settings";
 import { BeatOrbs } from "@/features/metronome/BeatOrbs";
-import { useIsCompact } from "@/features/metronome/useIsCompact";
 import { useMetronomeStore, useSettingsStore } from "@/stores/store-hooks";
 import { SPACING } from "@/theme/metrics";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
 import { CalibrationSteps } from "./CalibrationSteps";
+import { useIsSmallPhone } from "./layout-hooks";
 import { OutputLatencyControl } from "./OutputLatencyControl";
 import { PanelLayout } from "./PanelLayout";
 
+const SMALL_ORB_HEIGHT = 60;
 const ROUTE_OPTIONS = OUTPUT_ROUTES.map((route) => ({ value: route, label: OUTPUT_ROUTE_NAMES[route] }));
 
 export function AudioDelayScreen(): ReactElement {
   const { height, widthClass, isLow } = useWindowLayout();
+  const isSmallPhone = useIsSmallPhone();
   const outputRoute = useMetronomeStore((state) => state.outputRoute);
   const running = useMetronomeStore((state) => state.running);
   const isLocked = useMetronomeStore((state) => state.isLocked);
   const togglePlayback = useMetronomeStore((state) => state.togglePlayback);
   const isSolo = useMetronomeStore((state) => state.mode === "solo");
   // In a session the reference is another phone's click, so a small phone can do without the orbs.
-  const hasOrbs = !useIsCompact() || isLow || isSolo;
+  const hasOrbs = !isSmallPhone || isSolo;
+  const orbHeight = isSmallPhone ? SMALL_ORB_HEIGHT : height * (widthClass === "narrow" ? 0.14 : 0.23);
   // The screen follows the output in use until the user selects another.
   const [selectedRoute, setSelectedRoute] = useState<OutputRoute | null>(null);
   const editedRoute = selectedRoute ?? outputRoute;
@@ -41,7 +44,7 @@ export function AudioDelayScreen(): ReactElement {
         main={
           <View style={styles.guide}>
             <CalibrationSteps />
-            {hasOrbs && <BeatOrbs height={height * (widthClass === "narrow" ? 0.14 : 0.23)} />}
+            {hasOrbs && <BeatOrbs height={orbHeight} />}
             {isLow && <RouteOverrideRow route={editedRoute} />}
           </View>
         }
@@ -76,11 +79,14 @@ function RouteOverrideRow({ route }: { route: OutputRoute }): ReactElement {
   const outputRoute = useMetronomeStore((state) => state.outputRoute);
   const isOverridden = useSettingsStore((state) => state.settings.outputRouteOverride === route);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const detection = `Detected: ${OUTPUT_ROUTE_NAMES[detectedRoute]}.`;
   return (
     <RowGroup>
       <SwitchRow
-        title={`Always use the ${OUTPUT_ROUTE_NAMES[route]} delay`}
-        description={`Detected: ${OUTPUT_ROUTE_NAMES[detectedRoute]}. In use: ${OUTPUT_ROUTE_NAMES[outputRoute]}.`}
+        title="Always use this delay"
+        description={
+          outputRoute === detectedRoute ? detection : `${detection} In use: ${OUTPUT_ROUTE_NAMES[outputRoute]}.`
+        }
         isOn={isOverridden}
         onChange={(isOn) => updateSettings({ outputRouteOverride: isOn ? route : null })}
       />

@@ -7,15 +7,11 @@ import { useMetronomeStore } from "@/stores/store-hooks";
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
 
-const MERGE_STEP = "Move the delay until the two clicks merge.";
+const MERGE_STEP = "Adjust until the two clicks merge.";
 const STEPS: Record<MetronomeMode, string[]> = {
-  solo: ["Play the click and watch the orbs.", "Move the delay until you hear each click just as its orb lights."],
+  solo: ["Play the click and watch the orbs.", "Adjust until you hear each click just as its orb lights."],
   leader: ["Play the click, next to a member's phone.", MERGE_STEP],
-  member: [
-    "Ask the leader to play the click aloud.",
-    "Stand next to their phone. With earbuds, keep one ear free.",
-    MERGE_STEP,
-  ],
+  member: ["Ask the leader to play aloud.", "Stand close, with one ear free.", MERGE_STEP],
 };
 
 export function CalibrationSteps(): ReactElement {

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement, useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
@@ -16,8 +16,10 @@ interface CalloutProps {
 /** A problem, shown beside the controls that it concerns. */
 export function Callout({ status, message }: CalloutProps): ReactElement {
   const backgroundColor = useColors()[`${status}Background`];
+  // iOS has no live regions.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.description}`), [message]);
   return (
-    <View accessible role="alert" aria-live="polite" style={[styles.callout, { backgroundColor }]}>
+    <View accessible role="alert" style={[styles.callout, { backgroundColor }]}>
       <Icon icon={message.icon} color={status} />
       <View style={styles.texts}>
         <Text variant="bodyStrong" color={status}>

@@ -7,22 +7,34 @@ import { PlaybackStatus } from "@/features/metronome/PlaybackStatus";
 import { useMetronomeStore } from "@/stores/store-hooks";
 import { MIN_TOUCH_SIZE, SPACING } from "@/theme/metrics";
 import { FONTS } from "@/theme/typography";
-import { useWindowLayout } from "@/theme/useWindowLayout";
+import { useWindowLayout, type WindowLayout } from "@/theme/useWindowLayout";
 
-const MIN_ORB_HEIGHT = 72;
+import { useIsSmallPhone } from "./layout-hooks";
+
+const LOW_ORB_HEIGHT = 72;
+
+/** The height of the orbs, and of the tempo, as a fraction of the window's. */
+function getHeightRatio({ widthClass, isLow }: WindowLayout, isSmallPhone: boolean): number {
+  if (isSmallPhone) return 0.11;
+  return widthClass === "narrow" || isLow ? 0.135 : 0.25;
+}
 
 /** The beat and the tempo that a member hears now, as large as the window allows. */
 export function FollowerBeat(): ReactElement {
-  const { height, widthClass, isLow } = useWindowLayout();
+  const layout = useWindowLayout();
+  const isSmallPhone = useIsSmallPhone();
   const bpm = useMetronomeStore((state) => state.activeSettings.bpm);
   const isWaiting = useMetronomeStore((state) => !state.running && !state.isMuted && !state.hasAudioError);
-  const scale = widthClass === "narrow" || isLow ? 0.135 : 0.25;
-  const size = Math.round(height * scale);
+  const size = Math.round(layout.height * getHeightRatio(layout, isSmallPhone));
 
   return (
     <View style={styles.container}>
-      <BeatOrbs height={Math.max(size, MIN_ORB_HEIGHT)} />
-      <View accessible aria-label={`${bpm} BPM`} style={[styles.tempo, isLow && styles.lowTempo]}>
+      <BeatOrbs height={layout.isLow ? LOW_ORB_HEIGHT : size} />
+      <View
+        accessible
+        aria-label={`${bpm} BPM`}
+        style={[styles.tempo, (layout.isLow || isSmallPhone) && styles.inlineTempo]}
+      >
         <Text isTabular allowFontScaling={false} style={[styles.bpm, { fontSize: size, lineHeight: size * 1.05 }]}>
           {bpm}
         </Text>
@@ -46,7 +58,7 @@ export function FollowerBeat(): ReactElement {
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: "space-evenly" },
   tempo: { alignItems: "center" },
-  lowTempo: { flexDirection: "row", alignItems: "baseline", justifyContent: "center", gap: SPACING.xs },
+  inlineTempo: { flexDirection: "row", alignItems: "baseline", justifyContent: "center", gap: SPACING.xs },
   statusLine: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   bpm: { fontFamily: FONTS.semibold, letterSpacing: -2 },
 });

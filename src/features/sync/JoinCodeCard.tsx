@@ -48,7 +48,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.backgroundElevated,
   },
-  compactCard: { padding: SPACING.sm },
+  compactCard: { gap: SPACING.xxs, padding: SPACING.sm },
   sharing: { flexGrow: 1, gap: SPACING.md },
   row: { flexDirection: "row", gap: SPACING.sm },
   lowColumn: { flexShrink: 1, justifyContent: "center", gap: SPACING.xs },

@@ -8,6 +8,7 @@ import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { Row } from "@/components/Row";
 import { RowGroup } from "@/components/RowGroup";
 import { Text } from "@/components/Text";
+import { formatCount } from "@/core/shared/format-count";
 import { AudioDelayRow } from "@/features/metronome/AudioDelayRow";
 import { SyncStatusPill } from "@/features/metronome/SyncStatusPill";
 import { useSyncStore } from "@/stores/store-hooks";
@@ -16,6 +17,7 @@ import { SPACING } from "@/theme/metrics";
 import { Callout } from "./Callout";
 import { ClickOnlyNote } from "./ClickOnlyNote";
 import { JoinCodeCard } from "./JoinCodeCard";
+import { useIsSmallPhone } from "./layout-hooks";
 import { PanelLayout } from "./PanelLayout";
 import { RECONNECTING_MESSAGES } from "./sync-messages";
 
@@ -24,6 +26,7 @@ export function LeaderView({ code }: { code: string }): ReactElement {
   const memberCount = useSyncStore((state) => state.memberCount);
   const quitSession = useSyncStore((state) => state.quitSession);
   const [isConfirmingEnd, setConfirmingEnd] = useState(false);
+  const isSmallPhone = useIsSmallPhone();
 
   return (
     <>
@@ -33,24 +36,26 @@ export function LeaderView({ code }: { code: string }): ReactElement {
             <View style={styles.statusLine}>
               <SyncStatusPill />
               <Text variant="caption" color="foregroundMedium">
-                You are the leader
+                {isSmallPhone && !isReconnecting
+                  ? `You lead ${formatCount(memberCount, "member")}`
+                  : "You are the leader"}
               </Text>
             </View>
             <JoinCodeCard code={code} />
           </>
         }
         details={
-          <>
-            {isReconnecting ? (
-              <Callout status="warning" message={RECONNECTING_MESSAGES.leader} />
-            ) : (
+          isReconnecting ? (
+            <Callout status="warning" message={RECONNECTING_MESSAGES.leader} />
+          ) : (
+            <>
               <RowGroup>
-                <Row icon={Users} title="Members" value={String(memberCount)} />
+                {!isSmallPhone && <Row icon={Users} title="Members" value={String(memberCount)} />}
                 <AudioDelayRow />
               </RowGroup>
-            )}
-            <ClickOnlyNote />
-          </>
+              <ClickOnlyNote />
+            </>
+          )
         }
         actions={
           <>

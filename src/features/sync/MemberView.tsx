@@ -13,6 +13,7 @@ import { useMetronomeStore, useSyncStore } from "@/stores/store-hooks";
 import { BluetoothOffer } from "./BluetoothOffer";
 import { Callout } from "./Callout";
 import { FollowerBeat } from "./FollowerBeat";
+import { useIsSmallPhone } from "./layout-hooks";
 import { MuteButton } from "./MuteButton";
 import { PanelLayout } from "./PanelLayout";
 import { RECONNECTING_MESSAGES } from "./sync-messages";
@@ -20,10 +21,11 @@ import { useIsBluetoothDelayUnset } from "./useIsBluetoothDelayUnset";
 
 export function MemberView(): ReactElement {
   const isReconnecting = useSyncStore((state) => state.status === "reconnecting");
-  const memberCount = useSyncStore((state) => state.memberCount);
   const quitSession = useSyncStore((state) => state.quitSession);
-  const activeSettings = useMetronomeStore((state) => state.activeSettings);
   const isOfferShown = useIsBluetoothDelayUnset();
+  const isSmallPhone = useIsSmallPhone();
+  // On a small phone, the banner takes a second line while reconnecting.
+  const hasDelayRow = !isOfferShown && !(isSmallPhone && isReconnecting);
 
   return (
     <PanelLayout
@@ -36,24 +38,30 @@ export function MemberView(): ReactElement {
       details={
         <>
           {isOfferShown && <BluetoothOffer />}
-          {isReconnecting ? (
-            <Callout status="warning" message={RECONNECTING_MESSAGES.member} />
-          ) : (
-            <SummaryBar
-              items={[
-                { label: "Time", value: formatMeter(activeSettings) },
-                { label: "Subdivision", value: getSubdivisionName(activeSettings) },
-                { label: "Members", value: String(memberCount) },
-              ]}
-            />
-          )}
+          {!isSmallPhone && <SessionSummary />}
           <RowGroup>
             <VolumeRow leading={<MuteButton />} />
-            {!isOfferShown && <AudioDelayRow />}
+            {hasDelayRow && <AudioDelayRow />}
           </RowGroup>
         </>
       }
       actions={<Button label="Leave session" variant="destructive" style={styles.leaveButton} onPress={quitSession} />}
+    />
+  );
+}
+
+function SessionSummary(): ReactElement {
+  const isReconnecting = useSyncStore((state) => state.status === "reconnecting");
+  const memberCount = useSyncStore((state) => state.memberCount);
+  const activeSettings = useMetronomeStore((state) => state.activeSettings);
+  if (isReconnecting) return <Callout status="warning" message={RECONNECTING_MESSAGES.member} />;
+  return (
+    <SummaryBar
+      items={[
+        { label: "Time", value: formatMeter(activeSettings) },
+        { label: "Subdivision", value: getSubdivisionName(activeSettings) },
+        { label: "Members", value: String(memberCount) },
+      ]}
     />
   );
 }

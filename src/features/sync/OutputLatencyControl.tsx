@@ -17,10 +17,13 @@ import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
 import { FONTS } from "@/theme/typography";
 
+import { useIsSmallPhone } from "./layout-hooks";
+
 const STEP_BUTTON_SIZE = 56;
 
 export function OutputLatencyControl({ route }: { route: OutputRoute }): ReactElement {
   const styles = useStyles();
+  const isSmallPhone = useIsSmallPhone();
   const latenciesMs = useSettingsStore((state) => state.settings.outputLatencyMs);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const latencyMs = latenciesMs[route];
@@ -30,7 +33,7 @@ export function OutputLatencyControl({ route }: { route: OutputRoute }): ReactEl
   }
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isSmallPhone && styles.smallCard]}>
       <View style={styles.line}>
         <RepeatButton
           icon={Minus}
@@ -75,6 +78,7 @@ export function OutputLatencyControl({ route }: { route: OutputRoute }): ReactEl
 
 const useStyles = createThemedStyles((colors) => ({
   card: { padding: SPACING.md, borderRadius: RADII.card, backgroundColor: colors.backgroundElevated },
+  smallCard: { paddingVertical: SPACING.xs },
   line: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: SPACING.xs },
   value: { fontFamily: FONTS.monoSemibold, fontSize: 40, lineHeight: 48 },
   hint: { flexShrink: 1 },

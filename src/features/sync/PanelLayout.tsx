@@ -4,17 +4,20 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { SPACING } from "@/theme/metrics";
 import { useWindowLayout } from "@/theme/useWindowLayout";
 
+import { useHasLargeText } from "./layout-hooks";
+
 interface PanelLayoutProps {
   /** What is read from a distance. It takes the spare room. */
   main: ReactNode;
   details: ReactNode;
-  /** A row of buttons that never scrolls out of view. */
+  /** A row of buttons. It scrolls only with large text, when it would take too much of the window. */
   actions: ReactNode;
 }
 
 /** One column in a narrow window; otherwise `main` beside `details` and `actions`. */
 export function PanelLayout({ main, details, actions }: PanelLayoutProps): ReactElement {
   const { widthClass, gutter, isLow } = useWindowLayout();
+  const isActionRowPinned = !useHasLargeText();
   const actionRow = <View style={styles.actions}>{actions}</View>;
   // The gutter is inside the scroll view, which would otherwise clip the rings around the orbs.
   const mainContentStyle = [styles.content, { paddingHorizontal: gutter }];
@@ -25,8 +28,9 @@ export function PanelLayout({ main, details, actions }: PanelLayoutProps): React
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={mainContentStyle}>
           {main}
           {details}
+          {!isActionRowPinned && actionRow}
         </ScrollView>
-        <View style={{ paddingHorizontal: gutter }}>{actionRow}</View>
+        {isActionRowPinned && <View style={{ paddingHorizontal: gutter }}>{actionRow}</View>}
       </>
     );
   }
@@ -44,8 +48,9 @@ export function PanelLayout({ main, details, actions }: PanelLayoutProps): React
           contentContainerStyle={styles.content}
         >
           {details}
+          {!isActionRowPinned && actionRow}
         </ScrollView>
-        {actionRow}
+        {isActionRowPinned && actionRow}
       </View>
     </View>
   );

@@ -9,6 +9,7 @@ import { useSyncStore } from "@/stores/store-hooks";
 import { Callout } from "./Callout";
 import { EnsembleIllustration } from "./EnsembleIllustration";
 import { JoinSheet } from "./JoinSheet";
+import { useHasLargeText } from "./layout-hooks";
 import { PromptLayout } from "./PromptLayout";
 import { FAILURE_MESSAGES } from "./sync-messages";
 
@@ -19,6 +20,7 @@ export function StartView(): ReactElement {
   const hostSession = useSyncStore((state) => state.hostSession);
   const quitSession = useSyncStore((state) => state.quitSession);
   const isCompact = useIsCompact();
+  const hasIllustration = !useHasLargeText() && (failure === null || !isCompact);
   const [isSheetOpen, setSheetOpen] = useState(false);
 
   function openSheet(): void {
@@ -33,7 +35,7 @@ export function StartView(): ReactElement {
 
   return (
     <PromptLayout
-      figure={(failure === null || !isCompact) && <EnsembleIllustration />}
+      figure={hasIllustration && <EnsembleIllustration />}
       title="One click for the whole ensemble"
       description="The leader hosts and sets the tempo. Everyone else joins with a code and hears the same beat."
     >

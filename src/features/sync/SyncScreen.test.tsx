@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
 import { createSystemClock } from "@/services/system/clock";
@@ -109,12 +110,13 @@ describe("joining", () => {
     expect(screen.getByLabelText("Join code")).toHaveDisplayValue("AAA AAA");
   });
 
-  test("too many tries has its own message", async () => {
+  test("too many tries has its own message, which a screen reader announces", async () => {
     server.setRateLimited(true);
 
     await submitCode();
 
     expect(screen.getByText("Too many tries")).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringMatching(/^Too many tries/));
   });
 });
 
@@ -187,7 +189,7 @@ describe("the audio delay screen", () => {
     await renderApp({ services, initialUrl: "/audio-delay" });
 
     await pressControl("Wired", "radio");
-    await pressControl("Always use the Wired delay", "switch");
+    await pressControl("Always use this delay", "switch");
 
     expect(screen.getByText("Detected: Speaker. In use: Wired.")).toBeOnTheScreen();
   });

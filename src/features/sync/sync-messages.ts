@@ -44,7 +44,7 @@ export const RECONNECTING_MESSAGES: Record<Role, SyncMessage> = {
   leader: {
     icon: Unplug,
     title: "Connection lost",
-    description: "Everyone keeps the last tempo. The session ends if you're away for 30 seconds.",
+    description: "Everyone keeps the tempo. After 30 seconds, the session ends.",
   },
   member: {
     icon: Unplug,
