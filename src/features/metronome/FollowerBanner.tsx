@@ -29,6 +29,7 @@ const useStyles = createThemedStyles((colors) => ({
   banner: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
@@ -36,5 +37,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.backgroundElevated,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

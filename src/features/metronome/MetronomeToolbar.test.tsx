@@ -24,7 +24,7 @@ function renderToolbar(variant) {
       </SafeAreaProvider>
     </AppProviders>,
   );
-  return stores.metronome.getState();
+  return { ...stores.metronome.getState(), syncStore: stores.sync };
 }
 
 test("the floating bar stops the click and then disappears", async () => {
@@ -36,6 +36,13 @@ test("the floating bar stops the click and then disappears", async () => {
   await advanceTime(100);
 
   expect(screen.queryByText("120 BPM")).toBeNull();
+});
+
+test.each(["floating", "reader"])("the %s toolbar says when a sync session is reconnecting", async (variant) => {
+  const { startPlayback, syncStore } = renderToolbar(variant);
+  await act(async () => startPlayback());
+  act(() => syncStore.setState({ status: "reconnecting" }));
+  expect(screen.getByText("Reconnecting")).toBeOnTheScreen();
 });
 
 test("no control in the reader can take the focus from a pedal", () => {

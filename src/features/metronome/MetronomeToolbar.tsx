@@ -9,7 +9,7 @@ import { IconButton, type IconButtonProps } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { formatRhythm } from "@/core/metronome/labels";
-import { useMetronomeStore } from "@/stores/store-hooks";
+import { useMetronomeStore, useSyncStore } from "@/stores/store-hooks";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
 
@@ -35,11 +35,16 @@ export function MetronomeToolbar({ variant, menuFooter }: MetronomeToolbarProps)
   return running ? <FloatingToolbar /> : null;
 }
 
+function useAlertText(): string | null {
+  const isReconnecting = useSyncStore((state) => state.status === "reconnecting");
+  return useMetronomeStore((state) => selectAlertText(state, isReconnecting));
+}
+
 function FloatingToolbar(): ReactElement {
   const styles = useStyles();
   const bpm = useMetronomeStore(selectShownBpm);
   const rhythm = useMetronomeStore((state) => formatRhythm(selectShownSettings(state)));
-  const alertText = useMetronomeStore(selectAlertText);
+  const alertText = useAlertText();
   return (
     <View style={styles.card}>
       <Touchable
@@ -70,7 +75,7 @@ function ReaderToolbar({ menuFooter }: { menuFooter: ReactNode }): ReactElement 
   const styles = useStyles();
   const bpm = useMetronomeStore(selectShownBpm);
   const isLocked = useMetronomeStore((state) => state.isLocked);
-  const alertText = useMetronomeStore(selectAlertText);
+  const alertText = useAlertText();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
   // Closing a sheet that the menu opened returns to the menu.
@@ -84,7 +89,14 @@ function ReaderToolbar({ menuFooter }: { menuFooter: ReactNode }): ReactElement 
       <View style={styles.beat}>
         <BeatDots />
         {alertText !== null && (
-          <Text variant="caption" color="warning" isCentered numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Text
+            variant="caption"
+            color="warning"
+            isCentered
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.2}
+          >
             {alertText}
           </Text>
         )}
@@ -149,7 +161,13 @@ const useStyles = createThemedStyles((colors) => ({
   details: { flex: 1, minWidth: 72 },
   row: { flex: 1, flexDirection: "row", alignItems: "center" },
   beat: { flex: 1, alignItems: "center", gap: 2, paddingHorizontal: SPACING.xxs },
-  tempo: { minWidth: 56, minHeight: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
+  tempo: {
+    minWidth: 56,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.xxs,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   pressed: { opacity: 0.6 },
   tempoText: { fontSize: 24, lineHeight: 30 },
 }));

@@ -41,8 +41,9 @@ export function selectPlaybackAction({ running, pendingChange }: MetronomeValues
 }
 
 /** Why the click is not what the controls suggest, in a word or two for a toolbar. */
-export function selectAlertText(state: MetronomeValues): string | null {
+export function selectAlertText(state: MetronomeValues, isReconnecting: boolean): string | null {
   if (state.hasAudioError) return "No sound";
+  if (isReconnecting) return "Reconnecting";
   if (state.pendingChange === "stop") return "Stopping";
   if (state.pendingChange === "settings") return `${formatSettingsChange(state.activeSettings, state.settings)} next`;
   return state.isMuted ? "Muted" : null;
