@@ -165,6 +165,17 @@ describe("refusal", () => {
     expect((await restoreArchive(device, readBackupFixture())).failure.reason).toBe("storage-full");
   });
 
+  test("refuses a backup whose extraction truncates a file without an error", async () => {
+    const device = createDevice();
+    const { files } = device.services.fileStore;
+    device.services.fileStore.onOperation = (_operation, path) => {
+      if (path.endsWith("content/etude.pdf") && files.has(path)) files.set(path, Buffer.from("%PDF-"));
+    };
+
+    expect((await restoreArchive(device, readBackupFixture())).failure.reason).toBe("storage-failed");
+    expect(getStoredData(device)).toEqual({});
+  });
+
   test("a record cannot redirect its PDF onto another score's", async () => {
     const device = createDevice();
     const archive = editArchive((_entries, { data }) => {

@@ -28,6 +28,8 @@ export interface LibraryHarness {
   restart(): Promise<LibraryHarness>;
 }
 
+export const CORRUPT_PDF: FakeDocument = { name: "Corrupt.pdf", content: "%PDF-1.7 truncated" };
+
 export function createPdfDocument(title: string, pageCount = 3): FakeDocument {
   return { name: `${title}.pdf`, content: createFakePdf({ pageCount, label: title }) };
 }

@@ -79,12 +79,12 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: "library-recovery-over-sheet",
-    path: "/settings?samples=1",
+    name: "library-recovery",
+    path: "/?samples=1",
     async prepare(page) {
       await page.evaluate(() => ["etude", "canon-in-d"].forEach((id) => localStorage.removeItem(`scores/${id}`)));
       await page.clock.install();
-      await pressButtons(page, /^Back up everything/);
+      await page.getByRole("tab", { name: "Library" }).click();
       await pauseAtDrawnPage(page, 0);
     },
   },

@@ -46,6 +46,16 @@ it("adds a PDF once if a restore brings it while its import runs", async () => {
   expect(getLibraryPaths()).toEqual([`scores/${scoreId}.pdf`, `thumbnails/${scoreId}.jpg`]);
 });
 
+it("completes an import during which another score is restored", async () => {
+  app = await launchLibrary();
+  const resumeInspection = suspendInspection();
+  await app.importDocuments(createPdfDocument("Sonata"));
+  await restoreArchive(app, archive);
+  await resumeInspection();
+
+  expect(app.getTitles()).toEqual(["Etude", "Sonata"]);
+});
+
 it("keeps the record that a restore brings while its PDF is being recovered", async () => {
   const resumeInspection = suspendInspection();
   await startRecovery();

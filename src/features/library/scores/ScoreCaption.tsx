@@ -7,6 +7,8 @@ import { formatCount } from "@/core/shared/format-count";
 import { useLibraryStore } from "@/stores/store-hooks";
 import { TEXT_STYLES } from "@/theme/typography";
 
+import { useIsRowNarrow } from "./useIsRowNarrow";
+
 const LINE_GAP = 2;
 
 /** The height of a caption whose title takes both of its lines. */
@@ -18,12 +20,13 @@ export function getMaxCaptionHeight(fontScale: number): number {
 /** The title, over the composer and page count. */
 export function ScoreCaption({ score }: { score: Score }): ReactElement {
   const isFileMissing = useLibraryStore((state) => state.missingFileScoreIds.has(score.id));
+  const isInline = !useIsRowNarrow();
   return (
     <View style={styles.caption}>
       <Text testID="score-title" variant="bodyMedium" numberOfLines={2}>
         {score.title}
       </Text>
-      <View style={styles.details}>
+      <View style={isInline && styles.inlineDetails}>
         {score.composer !== null && (
           <Text variant="caption" color="foregroundMedium" numberOfLines={1} style={styles.composer}>
             {score.composer}
@@ -35,7 +38,7 @@ export function ScoreCaption({ score }: { score: Score }): ReactElement {
           numberOfLines={1}
           style={styles.count}
         >
-          {score.composer !== null && "\u00a0· "}
+          {score.composer !== null && isInline && "\u00a0· "}
           {isFileMissing ? "File missing" : formatCount(score.pageCount, "page")}
         </Text>
       </View>
@@ -46,7 +49,7 @@ export function ScoreCaption({ score }: { score: Score }): ReactElement {
 const styles = StyleSheet.create({
   caption: { flexGrow: 1, flexShrink: 1, gap: LINE_GAP },
   // A long composer name is cut short before the page count is.
-  details: { flexDirection: "row" },
+  inlineDetails: { flexDirection: "row" },
   composer: { flexShrink: 1 },
   count: { flexShrink: 0, maxWidth: "100%" },
 });

@@ -41,5 +41,5 @@ export function ScoreControls({ query, onQueryChange }: ScoreControlsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  controls: { flexGrow: 1, flexDirection: "row", gap: SPACING.xs },
+  controls: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACING.xs },
 });

@@ -12,7 +12,9 @@ import type { Score } from "@/core/library/score";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme-context";
 
+import { ScoreCaption } from "../scores/ScoreCaption";
 import { ScoreSummary } from "../scores/ScoreSummary";
+import { useIsRowNarrow } from "../scores/useIsRowNarrow";
 
 const MOVE_ACTIONS = [
   { name: "moveUp", label: "Move up" },
@@ -29,6 +31,7 @@ interface SetEntryRowProps {
 
 export function SetEntryRow({ score, index, onPress, onOpenMenu, onMove }: SetEntryRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsRowNarrow();
   return (
     <View style={styles.row}>
       <Touchable
@@ -40,7 +43,7 @@ export function SetEntryRow({ score, index, onPress, onOpenMenu, onMove }: SetEn
         <Text variant="mono" color="foregroundLow" isCentered maxFontSizeMultiplier={1.3} style={styles.position}>
           {index + 1}
         </Text>
-        <ScoreSummary score={score} />
+        {isNarrow ? <ScoreCaption score={score} /> : <ScoreSummary score={score} />}
       </Touchable>
       <IconButton icon={Ellipsis} label={`More options, ${score.title}`} onPress={onOpenMenu} />
       <Sortable.Handle>
