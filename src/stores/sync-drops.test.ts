@@ -9,7 +9,7 @@ import {
   MEMBER_OPTIONS,
   SETTLED_ERROR_MS,
 } from "@test/support/ensemble";
-import { JOIN_CODE } from "@test/support/sync-devices";
+import { interruptNetwork, JOIN_CODE } from "@test/support/sync-devices";
 
 let ensemble;
 let clock;
@@ -24,14 +24,6 @@ beforeEach(async () => {
 describe("drops, with the screens locked on Android", () => {
   let member;
 
-  /** `durationMs` counts from the last frame that `device` received, as the limits do. */
-  async function interruptNetwork(device, durationMs) {
-    device.link.blackhole();
-    await clock.advanceTime(device.services.socketFactory.lastFrameTimeMs + durationMs - clock.getMonotonicTimeMs());
-    device.link.restore();
-    await clock.advanceTime(3000);
-  }
-
   beforeEach(async () => {
     member = await ensemble.addMember(MEMBER_OPTIONS);
     await ensemble.playUntilBarLine(leader, 0);
@@ -42,14 +34,14 @@ describe("drops, with the screens locked on Android", () => {
   });
 
   test("a leader away for 29 s resumes", async () => {
-    await interruptNetwork(leader, 29_000);
+    await interruptNetwork(clock, leader, 29_000);
 
     expect([getSync(leader).status, getSync(member).status]).toEqual(["live", "live"]);
     expect(getMetronome(leader)).toMatchObject({ mode: "leader", isLocked: false });
   });
 
   test("a leader away for 31 s ends the session for all, and the click continues solo", async () => {
-    await interruptNetwork(leader, 31_000);
+    await interruptNetwork(clock, leader, 31_000);
 
     expect([getSync(leader).endReason, getSync(member).endReason]).toEqual(["connection-lost", "leader-timeout"]);
     expect([getMetronome(leader).mode, getMetronome(member).mode]).toEqual(["solo", "solo"]);
@@ -57,14 +49,14 @@ describe("drops, with the screens locked on Android", () => {
   });
 
   test("a member away for 59 s resumes in phase", async () => {
-    await interruptNetwork(member, 59_000);
+    await interruptNetwork(clock, member, 59_000);
 
     expect(getSync(member).status).toBe("live");
     expect(await ensemble.measureMaxErrorMs(leader, member, 4000)).toBeLessThan(SETTLED_ERROR_MS);
   });
 
   test("a member away for 61 s plays on solo without a lost click", async () => {
-    await interruptNetwork(member, 61_000);
+    await interruptNetwork(clock, member, 61_000);
 
     expect(getMetronome(member)).toMatchObject({ mode: "solo", running: true, isLocked: false });
     expect(new Set(getIntervalsMs(member, 0))).toEqual(new Set([500]));
@@ -89,6 +81,13 @@ describe("ending", () => {
     await clock.advanceTime(4000);
 
     expect([getClickTimesMs(leader, silenceTimeMs), getClickTimesMs(member, silenceTimeMs)]).toEqual([[], []]);
+  });
+
+  test("End gives up the audio focus, which kept the app running", async () => {
+    getSync(leader).quitSession();
+    await clock.advanceTime(6000);
+
+    expect(leader.services.audioDevice.focus).toBe("none");
   });
 
   test("a member who leaves keeps the click, in solo mode", async () => {

@@ -14,7 +14,7 @@ export const MEMBER_OPTIONS: SyncDeviceOptions = { seed: "member", clockDriftPpm
 
 /** Of the default settings: 120 BPM in 4/4. */
 const BAR_DURATION_MS = 2000;
-/** Longer than connecting and the first estimate take on any network profile. */
+/** Longer than connecting and measuring the clock offset take on any network profile. */
 const CONNECT_TIME_MS = 2000;
 
 export interface JoinResult {

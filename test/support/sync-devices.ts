@@ -4,11 +4,13 @@ import type { FakeLink } from "@dev/fake-sync-server/fake-link";
 import { createFakeSyncServer, type FakeSyncServer } from "@dev/fake-sync-server/fake-sync-server";
 import { createFakeServices, type FakeServices } from "@test/fakes/fake-services";
 import { createFakeRandomSource } from "@test/fakes/fake-system-services";
+import type { VirtualClock } from "@test/fakes/virtual-clock";
 
 import { createNetworkDelays, type NetworkProfileName } from "./network-profiles";
 
 export const JOIN_CODE = "K7M4QX";
 const SERVER_CLOCK_OFFSET_MS = 86_400_000;
+const RESUME_TIME_MS = 5000;
 const AUDIO_BUFFER_FRAME_COUNT = 256;
 
 export interface SyncDeviceOptions {
@@ -55,4 +57,19 @@ export async function startSyncDevice(
   const { settings, updateSettings } = stores.settings.getState();
   updateSettings({ outputLatencyMs: { ...settings.outputLatencyMs, speaker: outputLatencyMs } });
   return { services, stores, link };
+}
+
+/**
+ * Cuts the network without notice, until `durationMs` after the last frame that `device` received, which is where the
+ * drop limits count from. Then allows time to resume.
+ */
+export async function interruptNetwork(
+  clock: VirtualClock,
+  device: Pick<SyncDevice, "services" | "link">,
+  durationMs: number,
+): Promise<void> {
+  device.link.blackhole();
+  await clock.advanceTime(device.services.socketFactory.lastFrameTimeMs + durationMs - clock.getMonotonicTimeMs());
+  device.link.restore();
+  await clock.advanceTime(RESUME_TIME_MS);
 }

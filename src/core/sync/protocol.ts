@@ -16,7 +16,7 @@ export const TOKEN_LIFETIME_MS = 12 * 60 * 60_000;
 
 export const SESSION_NOT_FOUND_MESSAGE = "Session not found";
 
-export const roleSchema = z.enum(["leader", "member"]);
+const roleSchema = z.enum(["leader", "member"]);
 const endReasonSchema = z.enum(["leader-ended", "leader-timeout", "expired", "server-shutdown"]);
 const errorReasonSchema = z.enum([
   "session-not-found",

@@ -4,6 +4,7 @@ import { toStateMessage } from "@/core/sync/state-message";
 import { createFakeSyncServer } from "@dev/fake-sync-server/fake-sync-server";
 import { createFakeServices } from "@test/fakes/fake-services";
 import { createVirtualClock } from "@test/fakes/virtual-clock";
+import { interruptNetwork } from "@test/support/sync-devices";
 
 import { startSyncClient } from "./sync-client";
 
@@ -51,14 +52,6 @@ function createState(bpm, delayMs) {
   return toStateMessage({ ...DEFAULT_METRONOME_SETTINGS, bpm, running: true, startAt });
 }
 
-/** Cuts the network without notice, until `durationMs` after the last frame that `device` received. */
-async function interruptNetwork(device, durationMs) {
-  device.link.blackhole();
-  await clock.advanceTime(device.services.socketFactory.lastFrameTimeMs + durationMs - clock.getMonotonicTimeMs());
-  device.link.restore();
-  await clock.advanceTime(5000);
-}
-
 describe("connecting", () => {
   test("a host goes live with its code and token", async () => {
     const { leader } = await startSession();
@@ -66,10 +59,13 @@ describe("connecting", () => {
     expect(leader.onLive.mock.calls).toEqual([[{ code: CODE, token: expect.any(String) }]]);
   });
 
-  test("the leader learns the member count", async () => {
+  test("the leader learns that the server refused a state", async () => {
     const { leader } = await startSession();
 
-    expect(leader.onMemberCount).toHaveBeenLastCalledWith(1);
+    leader.client.sendState(createState(601, 600));
+    await clock.advanceTime(100);
+
+    expect(leader.onStateRefused).toHaveBeenCalled();
   });
 
   test("a joiner gets the state in effect only once the clock offset is known", async () => {
@@ -176,7 +172,7 @@ describe("drops", () => {
     leader.link.blackhole();
     leader.client.sendState(createState(140, 600));
 
-    await interruptNetwork(leader, 5000);
+    await interruptNetwork(clock, leader, 5000);
     await clock.advanceTime(5000);
 
     expect(member.onState).toHaveBeenLastCalledWith(expect.objectContaining({ bpm: 140 }));
@@ -187,7 +183,7 @@ describe("drops", () => {
     leader.client.sendState(createState(100, 600));
     await clock.advanceTime(1000);
 
-    await interruptNetwork(leader, 12_000);
+    await interruptNetwork(clock, leader, 12_000);
 
     expect(leader.onState).not.toHaveBeenCalled();
   });
@@ -209,7 +205,7 @@ describe("ending", () => {
     member.client.quitSession();
     await clock.advanceTime(500);
 
-    expect(leader.onMemberCount).toHaveBeenLastCalledWith(0);
+    expect(leader.onMemberCount.mock.calls).toEqual([[1], [0]]);
   });
 
   test("a server that shuts down gives its reason", async () => {
