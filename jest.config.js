@@ -32,6 +32,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // Routes compile inside the first screen test of a run with a cold cache.
   testTimeout: 180_000,
+  // The default leaves one core idle, which on two cores doubles the run time.
+  maxWorkers: "100%",
   projects: [
     {
       ...commonOptions,

@@ -24,7 +24,7 @@ export function StatusPill({ status, label, icon }: StatusPillProps): ReactEleme
       ) : (
         <View style={[styles.dot, { backgroundColor: colors[status] }]} />
       )}
-      <Text variant="captionStrong" color={status} isTabular style={styles.label}>
+      <Text variant="captionStrong" color={status} isTabular maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}
       </Text>
     </View>
