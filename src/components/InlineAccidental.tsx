@@ -20,10 +20,10 @@ export function InlineAccidental({ character, fontSize, maxFontScale, color }: I
   const height = HEIGHT_RATIO * fontSize * Math.min(fontScale, maxFontScale);
   return (
     <>
+      <NativeText style={styles.invisible}>{character}</NativeText>
       <View aria-hidden style={{ width: height / 2, height }}>
         <AccidentalSymbol accidental={character === "♯" ? "sharp" : "flat"} height={height} color={color} />
       </View>
-      <NativeText style={styles.invisible}>{character}</NativeText>
     </>
   );
 }

@@ -121,7 +121,7 @@ describe("audio session", () => {
   });
 
   test("opening the tuner during a call gives the busy status", async () => {
-    jest.spyOn(tuner.services.audioDevice, "activateSession").mockRejectedValue(new Error("Insufficient priority"));
+    tuner.services.audioDevice.isActivationRefused = true;
     tuner.microphone.isUnavailable = true;
     await tuner.openTuner();
     expect(tuner.getState().status).toBe("busy");
@@ -150,6 +150,13 @@ describe("recovery", () => {
     tuner.services.audioDevice.emitEvent("route-changed");
     await tuner.advanceTime(300);
     expect(tuner.getLiveMidi()).toBe(A4);
+  });
+
+  test("the route change that starting the recorder causes does not restart it", async () => {
+    const startSpy = jest.spyOn(tuner.microphone, "start");
+    tuner.services.audioDevice.emitEvent("route-changed");
+    await tuner.advanceTime(300);
+    expect(startSpy).not.toHaveBeenCalled();
   });
 
   test("a recorder that stops delivering is restarted", async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
 import { COLORS } from "@/theme/colors";
@@ -135,12 +135,19 @@ describe("custom tunings", () => {
     await advanceTime(400);
   }
 
-  async function openEditor() {
+  async function openStoredTuning() {
+    const { stores } = await renderTuner();
+    await act(async () => {
+      await stores.tunings
+        .getState()
+        .saveTuning({ id: "diddley", name: "Diddley bow", strings: [{ note: "C", octave: 3 }] });
+      stores.tuner.getState().updatePreferences({ instrumentId: "diddley" });
+    });
     await pressControl(/^Instrument/);
-    await pressControl("Edit Piccolo bass");
+    await pressControl("Edit Diddley bow");
   }
 
-  beforeEach(async () => {
+  test("a new tuning becomes the instrument", async () => {
     await renderTuner();
     await selectInstrument(/^Bass · 4-string/);
     await pressControl(/^Instrument/);
@@ -149,21 +156,18 @@ describe("custom tunings", () => {
     await pressControl("Remove string 4");
     await pressControl("Add string");
     await saveTuning();
-  });
-
-  test("a new tuning becomes the instrument", () => {
     expect(getStringLabels()).toEqual(["A 1 string", "D 2 string", "G 2 string", "C 3 string"]);
   });
 
   test("an edit changes the strings", async () => {
-    await openEditor();
+    await openStoredTuning();
     await pressControl("Decrease string 1");
     await saveTuning();
-    expect(getStringLabels().at(-1)).toBe("B 2 string");
+    expect(getStringLabels()).toEqual(["B 2 string"]);
   });
 
   test("a deletion is confirmed, and returns the tuner to chromatic", async () => {
-    await openEditor();
+    await openStoredTuning();
     await pressControl("Delete");
     await pressControl("Delete tuning");
     await advanceTime(400);

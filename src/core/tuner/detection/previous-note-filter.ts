@@ -12,6 +12,8 @@ const MIN_ENERGY_RATIO = 2;
 const MIN_NEW_NOTE_APERIODICITY = 0.2;
 /** Below this, a note is all that sounds, and cancelling it would leave nothing to read. */
 const MAX_SINGLE_NOTE_APERIODICITY = 0.05;
+/** With only noise to cancel, a comb filter can still divide the aperiodicity by up to this. */
+const MIN_IMPROVEMENT_RATIO = 2;
 /** Each comb filter also weakens some harmonics of the new note. */
 const MAX_PREVIOUS_NOTE_COUNT = 2;
 /** If no note is held for this long, the filter may be cancelling the only one. */
@@ -49,7 +51,8 @@ export function createPreviousNoteFilter(format: AnalysisFormat): PreviousNoteFi
 
   function havePreviousNotesEnded(samples: Float32Array, heldPeriod: number): boolean {
     const aperiodicity = getAperiodicity(samples, heldPeriod);
-    return aperiodicity < MAX_SINGLE_NOTE_APERIODICITY && aperiodicity <= getAperiodicity(filtered, heldPeriod);
+    const isFilterUseful = aperiodicity > MIN_IMPROVEMENT_RATIO * getAperiodicity(filtered, heldPeriod);
+    return aperiodicity < MAX_SINGLE_NOTE_APERIODICITY && !isFilterUseful;
   }
 
   return {
