@@ -52,8 +52,12 @@ export function createReaderDataSlice(dependencies: ReaderDataDependencies): Sta
     displayName: "reading options",
   });
 
+  let firstLoad: Promise<unknown> | undefined;
+
   async function deleteReaderData(scoreId: string): Promise<void> {
-    await repository.loadRecords();
+    // The repository refuses writes before a load. One load serves a deletion of thousands of scores.
+    firstLoad ??= repository.loadRecords();
+    await firstLoad;
     await repository.deleteRecord(scoreId);
   }
 

@@ -188,4 +188,13 @@ describe("stored data", () => {
     await clock.advanceTime(0);
     expect(services.keyValueStore.entries.has("reader-data/quartet")).toBe(false);
   });
+
+  test("deleting several scores lists the storage's keys once", async () => {
+    const { library, services, clock } = await startReaderDevice();
+    await library.getState().loadLibrary();
+    const getKeys = jest.spyOn(services.keyValueStore, "getKeys");
+    await library.getState().deleteScores(["quartet", "prelude", "minuet"]);
+    await clock.advanceTime(0);
+    expect(getKeys).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,5 +1,7 @@
 import { expect, test } from "@playwright/test";
 
+import { pressButtons } from "@dev/page-actions";
+
 const SCORE_URL = "/reader/canon-in-d?samples=1";
 
 function getVisiblePage(page) {
@@ -60,6 +62,12 @@ test("pages turn by tap, swipe and key", async ({ page }) => {
   await expectDrawnPage(page, 3);
 });
 
+test("a tap on a toolbar's background turns no page", async ({ page }) => {
+  await page.touchscreen.tap(388, 842);
+  await page.touchscreen.tap(370, 420);
+  await expect(page.getByRole("slider", { name: "Score" })).toHaveAttribute("aria-valuetext", "Page 2 of 11");
+});
+
 test("a run of taps loses none", async ({ page }) => {
   for (let count = 0; count < 10; count++) await page.touchscreen.tap(370, 420);
   await expectDrawnPage(page, 11);
@@ -71,7 +79,7 @@ test("a mark stays on its note after zoom, rotation and reopening", async ({ pag
     x: expect.closeTo((150 - pageBox.x) / pageBox.width, 2),
     y: expect.closeTo((300 - pageBox.y) / pageBox.height, 2),
   };
-  await page.getByRole("button", { name: "Markings" }).click();
+  await pressButtons(page, "Markings");
   await dragFingers(page, [
     [110, 300],
     [190, 300],

@@ -157,6 +157,15 @@ describe("errors", () => {
     expect(getPageLabel()).toBe("Page 1 of 4");
   });
 
+  test("a score that never finishes opening can be left", async () => {
+    const services = await storeReaderLibrary(createFakeServices());
+    services.fileStore.listFiles = () => new Promise(() => {});
+    const { stores } = await renderReader("quartet", services);
+    expect(screen.getByText("Opening score…")).toBeOnTheScreen();
+    await pressControl("Back");
+    expect(stores.reader.getState().status).toBe("closed");
+  });
+
   test("a link to an unknown score offers the way back", async () => {
     await renderReader("deleted");
     expect(screen.getByText("This score isn't in your library")).toBeVisible();

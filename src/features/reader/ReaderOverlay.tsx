@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 
 import type { Scene } from "@/core/reader/scene";
 import type { Zoom } from "@/core/reader/zoom";
-import { BeatMarker } from "@/features/metronome/BeatMarker";
 import type { ReaderSession } from "@/stores/reader-state";
 import { useReaderStore, useSettingsStore } from "@/stores/store-hooks";
 
 import { AnnotationBar } from "./annotations/AnnotationBar";
+import { BeatMarkerBar } from "./controls/BeatMarkerBar";
 import { PracticeBar } from "./controls/PracticeBar";
 import { TitleBar } from "./controls/TitleBar";
 import { FileErrorState } from "./FileErrorState";
@@ -44,15 +43,7 @@ export function ReaderOverlay({ session, scene, zoom }: ReaderOverlayProps): Rea
         <PracticeBar session={session} scene={scene} isTunerOpen={isTunerOpen} onTunerOpenChange={setTunerOpen} />
       )}
       {mode === "annotating" && hasPages && <AnnotationBar scene={scene} />}
-      {mode === "fullscreen" && hasBeatMarker && (
-        <View style={styles.beatMarker}>
-          <BeatMarker />
-        </View>
-      )}
+      {mode === "fullscreen" && hasBeatMarker && <BeatMarkerBar />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  beatMarker: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "none" },
-});

@@ -10,6 +10,8 @@ import { LoadingState } from "@/components/LoadingState";
 import { navigateBack } from "@/components/navigation";
 import { useReaderStore } from "@/stores/store-hooks";
 
+import { BackBar } from "./controls/TitleBar";
+
 /** A score usually opens sooner, and a spinner would only flash. */
 const SPINNER_DELAY_MS = 400;
 
@@ -34,6 +36,7 @@ export function ReaderStatus(): ReactElement | null {
     return (
       <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)} style={StyleSheet.absoluteFill}>
         <LoadingState label="Opening score…" />
+        <BackBar />
       </Animated.View>
     );
   }

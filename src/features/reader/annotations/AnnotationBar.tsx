@@ -1,6 +1,6 @@
-import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
-import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import Check from "lucide-react-native/icons/check";
+import PanelBottom from "lucide-react-native/icons/panel-bottom";
+import PanelTop from "lucide-react-native/icons/panel-top";
 import Redo2 from "lucide-react-native/icons/redo-2";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { type ReactElement, useEffect, useState } from "react";
@@ -67,7 +67,7 @@ export function AnnotationBar({ scene }: { scene: Scene }): ReactElement {
         )}
         <View style={[styles.side, styles.trailingSide]}>
           <IconButton
-            icon={isAtTop ? ArrowDownToLine : ArrowUpToLine}
+            icon={isAtTop ? PanelBottom : PanelTop}
             label={isAtTop ? "Move tools to the bottom" : "Move tools to the top"}
             onPress={() => setAtTop(!isAtTop)}
           />

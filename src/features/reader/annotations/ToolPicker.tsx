@@ -43,7 +43,7 @@ export function ToolPicker(): ReactElement {
       </View>
       {selectedTool === "eraser" ? (
         <Text variant="caption" color="foregroundMedium" isCentered maxFontSizeMultiplier={1.2} style={styles.hint}>
-          Rub a marking to erase it
+          Rub to erase
         </Text>
       ) : (
         <ColourPicker tool={selectedTool} />

@@ -5,10 +5,9 @@ import RectangleVertical from "lucide-react-native/icons/rectangle-vertical";
 import Rows2 from "lucide-react-native/icons/rows-2";
 import TabletSmartphone from "lucide-react-native/icons/tablet-smartphone";
 import type { ReactElement } from "react";
-import { Dimensions } from "react-native";
+import { Dimensions, StyleSheet, View } from "react-native";
 
 import { OptionRow } from "@/components/OptionRow";
-import { Row } from "@/components/Row";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { SegmentedControl } from "@/components/SegmentedControl";
@@ -19,6 +18,7 @@ import { isTabletScreen } from "@/core/reader/page-view-size";
 import type { Scene } from "@/core/reader/scene";
 import { MAX_SCALE, MIN_SCALE } from "@/core/reader/zoom";
 import { useReaderStore, useStores } from "@/stores/store-hooks";
+import { SPACING } from "@/theme/metrics";
 
 /** Steps of 5% are fine enough to trim a margin. */
 const STEPS_PER_SCALE_UNIT = 20;
@@ -59,11 +59,9 @@ export function LayoutSheet({ scene: { zoom, viewport }, isOpen, onClose }: Layo
           />
         ))}
       </RowGroup>
-      <RowGroup>
-        <Row
-          title="Zoom"
-          description="Kept for this score"
-          trailing={
+      <Section title="Zoom for this score">
+        <RowGroup>
+          <View style={styles.zoomRow}>
             <Stepper
               label="Zoom"
               value={Math.round(zoom.scale * STEPS_PER_SCALE_UNIT)}
@@ -72,9 +70,9 @@ export function LayoutSheet({ scene: { zoom, viewport }, isOpen, onClose }: Layo
               valueText={`${Math.round(zoom.scale * 100)}%`}
               onChange={(stepCount) => applyZoom({ ...zoom, scale: stepCount / STEPS_PER_SCALE_UNIT }, viewport)}
             />
-          }
-        />
-      </RowGroup>
+          </View>
+        </RowGroup>
+      </Section>
       {!isTabletScreen(Dimensions.get("screen")) && (
         <Section title="Rotation while reading">
           <SegmentedControl
@@ -88,3 +86,7 @@ export function LayoutSheet({ scene: { zoom, viewport }, isOpen, onClose }: Layo
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  zoomRow: { alignItems: "center", padding: SPACING.xs },
+});

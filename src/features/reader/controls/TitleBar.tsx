@@ -3,7 +3,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import Maximize from "lucide-react-native/icons/maximize";
 import Pencil from "lucide-react-native/icons/pencil";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/Icon";
@@ -28,17 +28,26 @@ interface SessionProps {
   session: ReaderSession;
 }
 
-export function TitleBar({ session, hasPages }: SessionProps & { hasPages: boolean }): ReactElement {
+/** The top bar with its Back button. On iOS the reader has no other exit. */
+export function BackBar({ children }: { children?: ReactNode }): ReactElement {
   return (
     <BlurredBar edge="top" style={styles.bar}>
       <IconButton icon={ChevronLeft} label="Back" color="foregroundHigh" onPress={navigateBack} />
+      {children}
+    </BlurredBar>
+  );
+}
+
+export function TitleBar({ session, hasPages }: SessionProps & { hasPages: boolean }): ReactElement {
+  return (
+    <BackBar>
       {session.setName === null ? (
         <ScoreTitle session={session} />
       ) : (
         <SetTitle session={session} setName={session.setName} />
       )}
       {hasPages && <PageActions session={session} />}
-    </BlurredBar>
+    </BackBar>
   );
 }
 
