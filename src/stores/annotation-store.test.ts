@@ -143,6 +143,18 @@ describe("storage failures", () => {
     expect(await getStoredStrokes(device)).toHaveLength(1);
   });
 
+  test("an unsaved stroke does not bring back the file of a deleted score", async () => {
+    const device = await startEditing();
+    failWrites(device);
+    await drawLine(device, 200);
+    device.services.fileStore.onOperation = () => {};
+    await device.library.getState().loadLibrary();
+    await device.library.getState().deleteScores([ADDRESS.scoreId]);
+    device.annotations.getState().releaseAnnotations();
+    await device.clock.advanceTime(0);
+    expect(device.services.fileStore.files.has(FILE_PATH)).toBe(false);
+  });
+
   test.each([
     ["truncated", '{"version":1,"data":{"2":[{"id":"a",'],
     ["out-of-range", '{"version":1,"data":{"2":[{"id":"a","tool":"pen","colour":"red","points":[[2,0]]}]}}'],
