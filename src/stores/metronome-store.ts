@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { shallow } from "zustand/vanilla/shallow";
 
 import { DEFAULT_METRONOME_SETTINGS, mergeSettings, type MetronomeSettings } from "@/core/metronome/metronome-settings";
 import { isDeepEqual } from "@/core/shared/is-deep-equal";
@@ -58,11 +57,10 @@ export function createMetronomeStore(dependencies: MetronomeStoreDependencies): 
   /** Sets `changes` and the values that follow from the playback. Notifies nobody if all are unchanged. */
   function publishValues(changes: Partial<MetronomeValues> = {}): void {
     const state = store.getState();
-    const { settings, displayedBpm } = { ...state, ...changes };
+    const { settings = state.settings, displayedBpm = state.displayedBpm } = changes;
     const { activeSettings, targetBpm, ...status } = playback.getStatus();
     const followsRamp = status.running && settings.practice.tempoRamp !== null;
-    const nextState = {
-      ...state,
+    const values = {
       ...changes,
       ...status,
       activeSettings: activeSettings ?? settings,
@@ -70,7 +68,9 @@ export function createMetronomeStore(dependencies: MetronomeStoreDependencies): 
       detectedOutputRoute: audioSession.getDetectedRoute(),
       outputRoute: audioSession.getOutputRoute(),
     };
-    if (!shallow(nextState, state)) store.setState(nextState);
+    // Runs on every audio clock tick, for which zustand's `shallow` is too slow.
+    const keys = Object.keys(values) as (keyof MetronomeValues)[];
+    if (keys.some((key) => values[key] !== state[key])) store.setState(values);
   }
 
   function saveSettings(): void {
