@@ -2,14 +2,9 @@ import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
-import type { ReactElement } from "react";
 
 import { createNativeServices } from "@/native/native-services";
-import { Root } from "@/Root";
+import { createRoot } from "@/Root";
 
 void preventAutoHideAsync();
-const services = createNativeServices();
-
-registerRootComponent(function App(): ReactElement {
-  return <Root services={services} />;
-});
+registerRootComponent(createRoot(createNativeServices()));

@@ -1,6 +1,6 @@
 import { ExpoRoot } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ComponentType, type ReactElement, useEffect, useState } from "react";
 
 import { AppProviders } from "@/features/shell/AppProviders";
 import type { Services } from "@/services/services";
@@ -9,24 +9,28 @@ import { useAppFonts } from "@/theme/useAppFonts";
 
 const routeContext = require.context("../app");
 
-/** Renders nothing, which leaves the splash screen up, until the fonts and the stored settings are ready. */
-export function Root({ services }: { services: Services }): ReactElement | null {
-  const [stores] = useState(() => createAppStores(services));
-  const [isDataLoaded, setDataLoaded] = useState(false);
-  const isReady = useAppFonts() && isDataLoaded;
+/**
+ * Starts the app on `services` and returns its root component. The stores live outside the component, because Android
+ * mounts it again when it recreates the activity, and the click and a sync session play on meanwhile.
+ */
+export function createRoot(services: Services): ComponentType {
+  const stores = createAppStores(services);
+  const startupLoad = loadStartupData(stores);
 
-  useEffect(() => {
-    void loadStartupData(stores).finally(() => setDataLoaded(true));
-  }, [stores]);
+  return function Root(): ReactElement | null {
+    const [isDataLoaded, setDataLoaded] = useState(false);
+    const isReady = useAppFonts() && isDataLoaded;
 
-  useEffect(() => {
-    if (isReady) hideSplashScreen();
-  }, [isReady]);
+    useEffect(() => void startupLoad.finally(() => setDataLoaded(true)), []);
+    useEffect(() => {
+      if (isReady) hideSplashScreen();
+    }, [isReady]);
 
-  if (!isReady) return null;
-  return (
-    <AppProviders services={services} stores={stores}>
-      <ExpoRoot context={routeContext} />
-    </AppProviders>
-  );
+    if (!isReady) return null;
+    return (
+      <AppProviders services={services} stores={stores}>
+        <ExpoRoot context={routeContext} />
+      </AppProviders>
+    );
+  };
 }

@@ -16,6 +16,13 @@ import { createPreviewSystemServices } from "./stand-ins/system-services";
 /** `parameters` force states; dev/README.md lists them. */
 export function createPreviewServices(parameters: URLSearchParams): Services {
   const fileStore = createPreviewFileStore(parameters);
+  const fileExchange = createPreviewFileExchange(fileStore);
+  // The root layout subscribes when it mounts, so this failure reaches the error boundary.
+  if (parameters.has("crash")) {
+    fileExchange.subscribeToIncomingFiles = () => {
+      throw new Error("Failure forced by crash=1");
+    };
+  }
   return {
     ...createPreviewSystemServices(parameters),
     clock: createSystemClock(),
@@ -24,7 +31,7 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
     microphone: createPreviewMicrophone(parameters),
     socketFactory: createPreviewSocketFactory(parameters),
     fileStore,
-    fileExchange: createPreviewFileExchange(fileStore),
+    fileExchange,
     archiver: createPreviewArchiver(fileStore),
     pdfRenderer: createPreviewPdfRenderer(parameters),
     keyEvents: createPreviewKeyEvents(),

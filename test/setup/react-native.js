@@ -7,7 +7,7 @@ require("react-native-reanimated").setUpTests();
 
 // The test renderer has no native views, so it gives no handles.
 jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
-jest.mock("react-native-reanimated/src/platformFunctions/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+jest.mock("react-native-reanimated/lib/module/platformFunctions/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
 
 // Loads expo-router's mocks of its native dependencies before any test imports the router.
 require("expo-router/testing-library");

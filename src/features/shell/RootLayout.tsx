@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement } from "react";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactElement, useEffect } from "react";
 
 import { OverlayProvider } from "@/components/OverlayProvider";
 import { ImportHost } from "@/features/library/ImportHost";
@@ -12,6 +13,10 @@ import { NoticeBanner } from "./NoticeBanner";
 export function RootLayout(): ReactElement {
   const colors = useColors();
   const colorScheme = useActiveColorScheme();
+
+  // The window's own background shows during a rotation.
+  useEffect(() => void setBackgroundColorAsync(colors.background), [colors]);
+
   return (
     <>
       <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
