@@ -51,6 +51,13 @@ describe("tempo", () => {
     expect(services.haptics.playedEffects).toHaveLength(3);
   });
 
+  test("a second drag counts from its own first touch", async () => {
+    await renderApp();
+    dragDial([0, 7, 13]);
+    dragDial([90, 97, 103]);
+    expect(getShownBpm()).toBe(124);
+  });
+
   test("a screen reader adjusts the dial", async () => {
     await renderApp();
     fireEvent(screen.getByRole("adjustable"), "accessibilityAction", { nativeEvent: { actionName: "decrement" } });

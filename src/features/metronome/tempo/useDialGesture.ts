@@ -13,20 +13,21 @@ const ACTIVATION_DISTANCE = 3;
 
 function createDialGesture(dialSize: number, metronome: MetronomeStore, haptics: Haptics): PanGesture {
   const { adjustBpm, setDragging } = metronome.getState();
-  let drag: DialDrag = { point: { x: 0, y: 0 }, remainderDegrees: 0 };
+  // The worklets plugin gives each gesture callback its own copy of a captured `let`, even with `runOnJS`.
+  const state: { drag: DialDrag } = { drag: { point: { x: 0, y: 0 }, remainderDegrees: 0 } };
 
   function getDialPoint({ x, y }: DialPoint): DialPoint {
     return { x: x - dialSize / 2, y: y - dialSize / 2 };
   }
 
   function beginDrag(touch: DialPoint): void {
-    drag = { point: getDialPoint(touch), remainderDegrees: 0 };
+    state.drag = { point: getDialPoint(touch), remainderDegrees: 0 };
     setDragging(true);
   }
 
   function continueDrag(touch: DialPoint): void {
-    const result = advanceDialDrag(drag, getDialPoint(touch));
-    drag = result.drag;
+    const result = advanceDialDrag(state.drag, getDialPoint(touch));
+    state.drag = result.drag;
     if (result.detentCount === 0) return;
     const previousBpm = metronome.getState().displayedBpm;
     adjustBpm(result.detentCount);
