@@ -2,16 +2,14 @@ import type { ReactElement } from "react";
 import type { ColorValue } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import type { Accidental } from "@/core/tuner/note-names";
-
 /** Geist has neither glyph. Both are strokes in a 12 by 24 box. */
-const PATHS: Record<Accidental, string> = {
+const PATHS = {
   sharp: "M4 3.5V22M8 2V20.5M1.2 9.8L10.8 7.2M1.2 16.8L10.8 14.2",
   flat: "M3 2V21.5C7.5 18.5 10.2 15.8 10.2 13.4C10.2 10.2 5.6 10 3 13.6",
 };
 
 interface AccidentalSymbolProps {
-  accidental: Accidental;
+  accidental: keyof typeof PATHS;
   height: number;
   color?: ColorValue;
 }

@@ -29,5 +29,6 @@ export function InlineAccidental({ character, fontSize, maxFontScale, color }: I
 }
 
 const styles = StyleSheet.create({
-  invisible: { fontSize: 1, color: "transparent" },
+  // On the baseline, a tiny character with the full line height would make the line taller.
+  invisible: { fontSize: 1, color: "transparent", verticalAlign: "top" },
 });
