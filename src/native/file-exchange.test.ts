@@ -71,6 +71,16 @@ describe("subscribeToIncomingFiles", () => {
     expect([...disk.files.keys()]).toEqual([`${inboxUri}/New.pdf`]);
   });
 
+  it("reports the file that starts a new activity in the same runtime", async () => {
+    const listener = jest.fn();
+    for (const name of ["Etude.pdf", "Sonata.pdf"]) {
+      Linking.getInitialURL.mockResolvedValue(`content://files/${name}`);
+      fileExchange.subscribeToIncomingFiles(listener);
+      await jest.advanceTimersByTimeAsync(0);
+    }
+    expect(listener.mock.calls.map(([file]) => file.name)).toEqual(["Etude.pdf", "Sonata.pdf"]);
+  });
+
   it("reports the file that launched the app only once", async () => {
     Linking.getInitialURL.mockResolvedValue("content://files/Etude.pdf");
     const listener = jest.fn();

@@ -50,7 +50,18 @@ async function readLaunchUrl(): Promise<string | null> {
 }
 
 export function createNativeFileExchange(): FileExchange {
-  let hasReportedInitialUrl = false;
+  let hasSubscribed = false;
+  let lastInitialUrl: string | null = null;
+
+  /** Android can start a new activity, with a new initial URL, in a runtime that has already reported one. */
+  async function readNewInitialUrl(): Promise<string | null> {
+    const urlRead = hasSubscribed ? Linking.getInitialURL() : readLaunchUrl();
+    hasSubscribed = true;
+    const url = await urlRead;
+    if (url === lastInitialUrl) return null;
+    lastInitialUrl = url;
+    return url;
+  }
 
   return {
     async pickFiles({ type, allowsMultiple }) {
@@ -68,8 +79,7 @@ export function createNativeFileExchange(): FileExchange {
           listener({ uri: url, name: getIncomingFileName(url), byteCount: null });
         }
       }
-      if (!hasReportedInitialUrl) void readLaunchUrl().then(handleUrl);
-      hasReportedInitialUrl = true;
+      void readNewInitialUrl().then(handleUrl);
       const subscription = Linking.addEventListener("url", ({ url }) => handleUrl(url));
       return () => subscription.remove();
     },
