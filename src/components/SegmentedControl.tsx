@@ -46,7 +46,7 @@ export function SegmentedControl<Value>({
                 variant="bodyMedium"
                 color={isSelected ? "foregroundHigh" : "foregroundMedium"}
                 isCentered
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={1.25}
               >
                 {option.label}
               </Text>
