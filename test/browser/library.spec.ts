@@ -35,6 +35,8 @@ test("dragging a score reorders its set for good", async ({ page }) => {
   await expect(titles).toHaveText(["Etude", "Minuet in G"]);
 
   const handle = page.getByTestId("drag-handle").first();
+  // The list ignores touches for its first 100 ms, until it has measured its rows and positioned them absolutely.
+  await expect(page.locator("[style*='position: absolute'][style*='z-index']", { has: handle }).first()).toBeAttached();
   await handle.hover();
   const { x, y } = await handle.boundingBox();
   await page.mouse.down();

@@ -23,8 +23,8 @@ test.use({
 /** Chromium loops the file: a guitar's A string, 31 cents flat for three seconds and then in tune for three. */
 test.beforeAll(() => {
   const [flatTone, tunedTone] = [108, 110].map((frequencyHz) => createTone(frequencyHz, { harmonics: [0.3, 1, 0.6] }));
-  const signal = (timeS) => (timeS < 3 ? flatTone(timeS) : tunedTone(timeS));
-  writeFileSync(WAV_PATH, encodeWav(renderSignal(signal, SAMPLE_RATE_HZ, 6 * SAMPLE_RATE_HZ), SAMPLE_RATE_HZ));
+  const getSample = (timeS) => (timeS < 3 ? flatTone(timeS) : tunedTone(timeS));
+  writeFileSync(WAV_PATH, encodeWav(renderSignal(getSample, SAMPLE_RATE_HZ, 6 * SAMPLE_RATE_HZ), SAMPLE_RATE_HZ));
 });
 
 test.afterAll(() => rmSync(WAV_PATH));

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import { resample } from "@/core/metronome/click-set";
+import { resampleClick } from "@/core/metronome/click-set";
 import type { OutputRoute } from "@/core/settings/settings";
 import { createEmitter } from "@/core/shared/emitter";
 import {
@@ -102,7 +102,7 @@ export function createFakeAudioDevice(referenceClock: Clock, options: FakeAudioD
     getGraph: () => graph,
     async loadSample(sampleId) {
       const sound = decodeWav(readFileSync(path.join(SOUND_DIRECTORY, `${sampleId}.wav`)));
-      return resample(sound.samples, sound.sampleRate / sampleRate);
+      return resampleClick(sound.samples, sound.sampleRate / sampleRate);
     },
     startTick: (_destination, listener) =>
       audioClock.startTick(() => device.isTickBlocked || listener(), TICK_INTERVAL_MS),

@@ -4,7 +4,7 @@ import type { ClickLevel } from "./click-grid";
 export type ClickSet = Record<ClickLevel, Float32Array>;
 
 /** Returns `samples` as if played `playbackRate` times as fast, by linear interpolation. */
-export function resample(samples: Float32Array, playbackRate: number): Float32Array {
+export function resampleClick(samples: Float32Array, playbackRate: number): Float32Array {
   return new Float32Array(Math.floor(samples.length / playbackRate)).map((_, index) => {
     const position = index * playbackRate;
     const previousIndex = Math.floor(position);
@@ -16,7 +16,7 @@ export function resample(samples: Float32Array, playbackRate: number): Float32Ar
 /** Levels differ in pitch as well as gain, since a phone speaker's limiter flattens gain alone. */
 export function createClickSet(samples: Float32Array): ClickSet {
   const createLevel = (playbackRate: number, gain: number): Float32Array =>
-    resample(samples, playbackRate).map((sample) => sample * gain);
+    resampleClick(samples, playbackRate).map((sample) => sample * gain);
   return {
     downbeat: createLevel(3 / 2, 1),
     accent: createLevel(5 / 4, 0.8),

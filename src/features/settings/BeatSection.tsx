@@ -11,8 +11,8 @@ import { useSettingsStore } from "@/stores/store-hooks";
 
 const ORB_STYLE_TEXTS: Record<OrbStyle, { label: string; description: string }> = {
   ring: { label: "Ring", description: "A ring closes in on the next orb and meets it on the click." },
-  bounce: { label: "Bounce", description: "A ball arcs from orb to orb and lands on the click." },
-  sweep: { label: "Sweep", description: "The next orb fills up and is full on the click." },
+  bounce: { label: "Bounce", description: "A ball hops from orb to orb and lands on the click." },
+  sweep: { label: "Sweep", description: "A line crosses the orbs and reaches each on its click." },
 };
 const ORB_STYLE_OPTIONS = ORB_STYLES.map((value) => ({ value, label: ORB_STYLE_TEXTS[value].label }));
 
