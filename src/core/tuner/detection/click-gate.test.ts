@@ -65,6 +65,11 @@ test.each([0.02, 0.15, 0.9])("a held note stays through a click of gain %d at 12
   expect(listNotes(analyzeWithClick({ instrument, gain }))).toEqual([null, "A4"]);
 });
 
+test("a loud pitched click does not replace the held note as a newer one", () => {
+  const instrument = createTone(440, { amplitude: 0.02 });
+  expect(listNotes(analyzeWithClick({ instrument, intervalMs: 250 }), 200)).toEqual(["A4"]);
+});
+
 test("a note that ends is not carried beyond one click", () => {
   const instrument = switchSignal(createTone(440), 0.6, () => 0);
   expect(listNotes(analyzeWithClick({ instrument, intervalMs: 250 }), 1200)).toEqual([null]);
